@@ -1,0 +1,78 @@
+import { MD3LightTheme } from 'react-native-paper';
+import { inkOn } from '@proof/domain/colour';
+
+export const palette = {
+  navy: '#003F75',
+  slate: '#414757',
+  ink: '#14181F',
+  muted: '#5B6272',
+  outline: '#747B8A',
+  line: '#D9DEE6',
+  page: '#F3F5F8',
+  white: '#FFFFFF',
+  black: '#000000',
+  scrim: 'rgba(0, 0, 0, 0.6)',
+  clear: 'transparent',
+};
+
+// `mark` is for strips and bars. `strong` carries white text, and reads as text on `tint`.
+export const tones = {
+  primary: { mark: palette.navy, strong: palette.navy, tint: '#E3ECF5' },
+  neutral: { mark: '#868E9C', strong: palette.slate, tint: '#ECEEF2' },
+  success: { mark: '#4CAF50', strong: '#256B2A', tint: '#E8F4E9' },
+  warning: { mark: '#FF9800', strong: '#8F4E00', tint: '#FFF2DE' },
+  danger: { mark: '#CD060E', strong: '#B8050D', tint: '#FBE9EA' },
+};
+
+export const stateTones = {
+  scheduled: tones.primary,
+  in_progress: tones.warning,
+  completed: tones.success,
+  missed: tones.danger,
+  cancelled: tones.neutral,
+};
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
+export const radius = { control: 6, card: 10, pill: 999 };
+export const size = { target: 48, content: 760, wideScreen: 1024 };
+
+export const theme = {
+  ...MD3LightTheme,
+  // Paper multiplies this by five for buttons, so they set `radius.control` themselves.
+  roundness: 3,
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: palette.navy,
+    onPrimary: palette.white,
+    primaryContainer: tones.primary.tint,
+    onPrimaryContainer: palette.navy,
+    secondary: palette.slate,
+    secondaryContainer: tones.primary.tint,
+    onSecondaryContainer: palette.navy,
+    error: tones.danger.strong,
+    errorContainer: tones.danger.tint,
+    background: palette.page,
+    onBackground: palette.ink,
+    surface: palette.white,
+    onSurface: palette.ink,
+    surfaceVariant: tones.neutral.tint,
+    onSurfaceVariant: palette.slate,
+    outline: palette.outline,
+    outlineVariant: palette.line,
+    backdrop: palette.scrim,
+    elevation: {
+      level0: palette.clear,
+      level1: palette.white,
+      level2: palette.white,
+      level3: palette.white,
+      level4: palette.white,
+      level5: palette.white,
+    },
+  },
+};
+
+/** The portal's theme: the company's colour in place of the navy. */
+export function brandedTheme(brandColor) {
+  const primary = inkOn(brandColor, palette.page);
+  return { ...theme, colors: { ...theme.colors, primary } };
+}
