@@ -1,0 +1,17 @@
+import nodemailer from 'nodemailer';
+import { compose } from './compose.js';
+import { refusalOf } from './failures.js';
+
+const TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 60_000 };
+
+export function smtpMailer({ smtpUrl, mailFrom }) {
+  const transport = nodemailer.createTransport({ ...TIMEOUTS, url: smtpUrl });
+  return {
+    leavesServer: true,
+    async send(message) {
+      const { messageId, rejectedErrors = [] } = await transport.sendMail(compose(mailFrom, message));
+      return { messageId, refused: rejectedErrors.map((rejection) => refusalOf(rejection)) };
+    },
+    close: () => transport.close(),
+  };
+}

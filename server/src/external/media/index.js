@@ -1,0 +1,9 @@
+import { diskMedia } from './diskMedia.js';
+
+/**
+ * A media store is `{put(key, bytes), read(key), stream(key), remove(key), keys(), close()}`.
+ *
+ * `put` resolves once the bytes would survive a power cut. `read` and `stream` reject with the code ENOENT for an
+ * unknown key. `keys` is an async iterable. Keys are made by the server, never taken from a request.
+ */
+export const openMedia = (config) => diskMedia(config);
