@@ -1,0 +1,35 @@
+import { Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+const CACHED_STATEMENTS = 500;
+const nothing = async () => {};
+
+/**
+ * Kysely over one better-sqlite3 connection. Kysely's own driver prepares every statement anew and queues them
+ * behind a mutex; here statements are cached, and transactions belong to groupCommit.js.
+ */
+export function sqliteKysely(connection, { beforeQuery = () => {} } = {}) {
+  const statements = new LRUCache({ max: CACHED_STATEMENTS, memoMethod: (sql) => connection.prepare(sql) });
+  const session = {
+    async executeQuery({ sql, parameters }) {
+      beforeQuery();
+      const statement = statements.memo(sql);
+      if (statement.reader) return { rows: statement.all(parameters) };
+      return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+    },
+  };
+  const driver = {
+    init: nothing,
+    acquireConnection: async () => session,
+    releaseConnection: nothing,
+    destroy: nothing,
+  };
+  return new Kysely({
+    dialect: {
+      createDriver: () => driver,
+      createAdapter: () => new SqliteAdapter(),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createIntrospector: (db) => new SqliteIntrospector(db),
+    },
+  });
+}
