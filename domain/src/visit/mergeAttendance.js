@@ -1,0 +1,118 @@
+import { hasPosition } from '../geo/distance.js';
+import { localDate, millis } from '../time/localTime.js';
+import { missingForCheckOut } from './checkOutGate.js';
+import { flagIf } from './flags.js';
+import { asKnown } from './mergeTick.js';
+import { WorkRefusal } from './refusal.js';
+import { acceptsWorkAt, attendanceOf, departureOf } from './standing.js';
+import { isValidReason, judgeFix } from './verdict.js';
+import { isHiddenPhoto } from './visitPhotos.js';
+
+const sameInstant = (first, second) => Boolean(first) && millis(first.at) === millis(second.at);
+
+function judged(visit, fix, part, { now, known, released }) {
+  const { distanceM, verified } = judgeFix(fix, visit.site);
+  const phoneSawNoNeed = known?.site && judgeFix(fix, known.site).verified;
+  if (!verified && !phoneSawNoNeed && !released && !isValidReason(fix.reason)) {
+    throw new WorkRefusal('reason_required', { field: `${part}.reason` });
+  }
+  const located = hasPosition(fix);
+  return {
+    at: new Date(fix.at).toISOString(),
+    receivedAt: now,
+    lat: located ? fix.lat : null,
+    lng: located ? fix.lng : null,
+    accuracyM: located ? (fix.accuracyM ?? null) : null,
+    distanceM,
+    verified,
+    source: fix.source ?? null,
+    ...(fix.reason?.trim() && { reason: fix.reason.trim() }),
+    ...(typeof fix.mocked === 'boolean' && { mocked: fix.mocked }),
+  };
+}
+
+function withAttendance(visit, user, changes) {
+  const own = attendanceOf(visit, user.id);
+  const blank = {
+    userId: user.id,
+    name: user.name,
+    checkIn: null,
+    checkOut: null,
+    unfinished: null,
+    lastHeardAt: null,
+  };
+  const attendance = own
+    ? visit.attendance.map((entry) => (entry === own ? { ...own, ...changes } : entry))
+    : [...visit.attendance, { ...blank, ...changes }];
+  return { ...visit, attendance };
+}
+
+function withFixFlags(visit, fix, unverifiedFlag) {
+  return flagIf(flagIf(visit, unverifiedFlag, !fix.verified), 'mock_location', fix.mocked);
+}
+
+export function mergeCheckIn(visit, sent, context) {
+  const { user, released } = context;
+  const own = attendanceOf(visit, user.id);
+  if (sameInstant(own?.checkIn, sent)) return visit;
+  if (!released && !acceptsWorkAt(visit, user.id, sent.at)) throw new WorkRefusal('visit_closed');
+  if (own?.checkIn && (departureOf(own) || millis(own.checkIn.at) < millis(sent.at))) return visit;
+
+  const fix = judged(visit, sent, 'checkIn', context);
+  const isEarliest = !visit.checkIn || millis(fix.at) < millis(visit.checkIn.at);
+  const joins = !released && !visit.crewIds.includes(user.id);
+  const started = {
+    ...withAttendance(visit, user, { checkIn: fix }),
+    ...(isEarliest && { checkIn: fix }),
+    ...(isEarliest && !visit.scheduledAt && { date: localDate(fix.at, visit.site.offsets) }),
+    ...(joins && { crewIds: [...visit.crewIds, user.id], crew: [...visit.crew, { id: user.id, name: user.name }] }),
+  };
+  return withFixFlags(started, fix, 'check_in_unverified');
+}
+
+/** Whether a colleague changed the item behind this phone's back. */
+const changedUnseen = (item, sent, { user, seen }) =>
+  Boolean(item.changedBy) &&
+  item.changedBy !== user.id &&
+  (seen ? item.changedIn > seen.visitVersion : millis(item.at) > millis(sent.at));
+
+/** The gate, as it stood on the phone that checked out. */
+function assertComplete(visit, sent, context) {
+  const checklist = visit.checklist
+    .filter((item) => !changedUnseen(item, sent, context))
+    .map((item) => asKnown(item, context));
+  const listed = [...sent.photos, ...visit.attendance.flatMap((entry) => entry.photos ?? [])];
+  const onTheirWay = listed.filter(({ id }) => {
+    const received = visit.photos.find((photo) => photo.id === id);
+    return !received || (isHiddenPhoto(visit, id) && context.seen?.visitVersion < visit.version);
+  });
+  const missing = missingForCheckOut({ ...visit, checklist }, onTheirWay);
+  if (missing.length > 0) throw new WorkRefusal('check_out_incomplete', { missing });
+}
+
+export function mergeCheckOut(visit, { photos = [], reportFrom = 'server', ...sent }, context) {
+  const { user, released } = context;
+  const own = attendanceOf(visit, user.id);
+  if (sameInstant(own?.checkOut, sent)) return visit;
+  if (!visit.checkIn) throw new WorkRefusal('not_checked_in');
+  if (departureOf(own) || (!released && !acceptsWorkAt(visit, user.id, sent.at))) throw new WorkRefusal('visit_closed');
+  if (!visit.checkOut) assertComplete(visit, { ...sent, photos }, context);
+
+  const fix = judged(visit, sent, 'checkOut', context);
+  const left = {
+    ...withAttendance(visit, user, { checkOut: fix, photos: photos.map(({ id, phase }) => ({ id, phase })) }),
+    ...(!visit.checkOut && { checkOut: fix, reportFrom }),
+  };
+  const clockWentBack = Boolean(own?.checkIn) && millis(fix.at) < millis(own.checkIn.at);
+  return withFixFlags(flagIf(left, 'clock_mismatch', clockWentBack), fix, 'check_out_unverified');
+}
+
+export function mergeUnfinished(visit, sent, { user, now }) {
+  const own = attendanceOf(visit, user.id);
+  if (sameInstant(own?.unfinished, sent)) return visit;
+  if (departureOf(own)) throw new WorkRefusal('visit_closed');
+  if (!own) throw new WorkRefusal(visit.checkOut ? 'visit_closed' : 'not_checked_in');
+  if (!isValidReason(sent.reason)) throw new WorkRefusal('reason_required', { field: 'unfinished.reason' });
+  const unfinished = { at: new Date(sent.at).toISOString(), receivedAt: now, reason: sent.reason.trim() };
+  return withAttendance(visit, user, { unfinished });
+}

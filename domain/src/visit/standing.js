@@ -1,0 +1,31 @@
+import { millis } from '../time/localTime.js';
+import { stateAt } from './state.js';
+
+export const attendanceOf = (visit, userId) => visit.attendance.find((entry) => entry.userId === userId);
+
+export const departureOf = (attendance) => attendance?.checkOut ?? attendance?.unfinished ?? null;
+
+export const isOnSite = (attendance) => Boolean(attendance?.checkIn) && !departureOf(attendance);
+
+/** Where one person is in a visit, which can differ from the visit's state when several work it. */
+export function standingOn(visit, { userId, now }) {
+  const attendance = attendanceOf(visit, userId);
+  if (attendance?.checkOut) return 'checked_out';
+  if (attendance?.unfinished) return 'ended';
+  if (visit.cancelledAt) return 'closed';
+  if (attendance?.checkIn) return 'on_site';
+  return ['scheduled', 'in_progress'].includes(stateAt(visit, now)) ? 'can_check_in' : 'closed';
+}
+
+/** The visit that stops this person from checking in to another. */
+export const visitInProgress = (visits, userId) =>
+  visits.find(
+    (visit) => visit.state === 'in_progress' && visit.crewIds.includes(userId) && isOnSite(attendanceOf(visit, userId)),
+  );
+
+/** Work counts until that person left, or, for someone who never checked in, until the visit was completed. */
+export function acceptsWorkAt(visit, userId, at) {
+  const attendance = attendanceOf(visit, userId);
+  const end = attendance ? departureOf(attendance) : visit.checkOut;
+  return !end || millis(at) <= millis(end.at);
+}

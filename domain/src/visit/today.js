@@ -1,0 +1,21 @@
+import { HOUR, addDaysToDate, localDate, millis } from '../time/localTime.js';
+import { standingOn } from './standing.js';
+import { stateAt, visitTime } from './state.js';
+
+const LOOK_AHEAD = 12 * HOUR;
+
+function belongsToToday(visit, { now, userId }) {
+  const today = localDate(now, visit.site.offsets);
+  const state = stateAt(visit, now);
+  if (visit.date === today || state === 'in_progress') return true;
+  if (state === 'scheduled') return millis(visitTime(visit)) <= millis(now) + LOOK_AHEAD;
+  if (visit.checkOut && localDate(visit.checkOut.at, visit.site.offsets) === today) return true;
+  return visit.date === addDaysToDate(today, -1) && standingOn(visit, { userId, now }) === 'on_site';
+}
+
+/** A person's working day, by each site's calendar. It reaches over midnight both ways, for night shifts. */
+export const todaysVisits = (visits, { now, userId }) =>
+  visits
+    .filter((visit) => visit.crewIds.includes(userId) && belongsToToday(visit, { now, userId }))
+    .map((visit) => ({ ...visit, state: stateAt(visit, now) }))
+    .sort((first, second) => millis(visitTime(first)) - millis(visitTime(second)));
