@@ -31,11 +31,12 @@ export const fakeLocation = {
   switchOff: () => Object.assign(state, { switchedOn: false }),
   watchCount: () => watches.size,
   timesAsked: () => state.asked,
-  reset() {
-    state = initial();
-    watches.clear();
-  },
 };
+
+export function resetFake() {
+  state = initial();
+  watches.clear();
+}
 
 export async function getForegroundPermissionsAsync() {
   const granted = state.given !== null && state.given !== 'denied';

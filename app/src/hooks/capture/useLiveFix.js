@@ -23,7 +23,8 @@ export function useLiveFix({ enabled = true } = {}) {
     // Android's prompt sends the app to the background, so asking on each return would never end.
     const ask = askedAtAttempt.current !== attempt;
     askedAtAttempt.current = attempt;
-    const stop = followPosition({ ask, report: (change) => setState((state) => ({ ...state, ...change })) });
+    const report = (change) => setState((state) => ({ ...state, ...change }));
+    const stop = followPosition({ ask, insist: attempt > 0, report });
     return () => {
       stop();
       setState((state) => ({ ...state, status: START.status }));

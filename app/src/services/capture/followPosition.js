@@ -7,7 +7,7 @@ const DEADLINE_MS = 15_000;
  * Follows the phone's position until the returned function is called. `report` gets each change to
  * `{status, approximate, latest}`. The status is `found` only while the latest position is fresh.
  */
-export function followPosition({ ask, report }) {
+export function followPosition({ ask, insist, report }) {
   let stopped = false;
   let stopWatch;
   let timer;
@@ -29,7 +29,7 @@ export function followPosition({ ask, report }) {
   }
 
   async function start() {
-    const { denied, approximate } = await locationAccess({ ask });
+    const { denied, approximate } = await locationAccess({ ask, insist });
     if (stopped) return;
     if (denied) return onDenied();
     tell({ status: 'searching', approximate });

@@ -2,14 +2,14 @@ import * as Location from 'expo-location';
 
 const SAME_PACE_MS = 2000;
 
-/** Whether the app may read the position. With `ask`, the system asks for precise access if it is missing. */
-export async function locationAccess({ ask }) {
+/** Whether the app may read the position. `ask` prompts for missing access, and `insist` for precise access too. */
+export async function locationAccess({ ask, insist }) {
   const summarise = ({ granted, ios, android }) => ({
     denied: !granted,
     approximate: granted && (ios?.accuracy === 'reduced' || android?.accuracy === 'coarse'),
   });
   const access = summarise(await Location.getForegroundPermissionsAsync());
-  if (!ask || !(access.denied || access.approximate)) return access;
+  if (!ask || !(access.denied || (insist && access.approximate))) return access;
   return summarise(await Location.requestForegroundPermissionsAsync());
 }
 

@@ -1,0 +1,14 @@
+import { http } from '../api/http';
+
+const DOWNLOAD_TIMEOUT_MS = 120_000;
+
+// An <img> cannot send the token. A data: address, unlike an object URL, is freed with whatever holds it.
+export async function remotePicture(path, signal) {
+  const { data } = await http.get(path, { responseType: 'blob', timeout: DOWNLOAD_TIMEOUT_MS, signal });
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve({ uri: reader.result });
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(data);
+  });
+}

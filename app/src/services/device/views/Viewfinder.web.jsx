@@ -1,0 +1,52 @@
+// expo-camera's browser view asks for no size, which gives 640 × 480, and has no way to ask for more.
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { fitWithin, PHOTO_EDGE } from '@proof/domain/photo/photoSize';
+import { encodeJpeg, withCanvasOf } from '../canvas.web';
+
+const ORIGINAL_QUALITY = 0.95;
+const FULL_SENSOR = { facingMode: 'environment', width: { ideal: 4096 }, height: { ideal: 3072 }, resizeMode: 'none' };
+const filling = { position: 'absolute', width: '100%', height: '100%', objectFit: 'contain' };
+
+export default function Viewfinder({ ref, area, torch, guide, onReady, onFailed }) {
+  const video = useRef(null);
+  const [track, setTrack] = useState(null);
+  const fail = useEffectEvent(onFailed);
+
+  useImperativeHandle(ref, () => ({
+    takePicture() {
+      const size = fitWithin({ width: video.current.videoWidth, height: video.current.videoHeight }, PHOTO_EDGE);
+      return withCanvasOf(video.current, size, (canvas) => encodeJpeg(canvas, ORIGINAL_QUALITY));
+    },
+  }));
+
+  useEffect(() => {
+    let open = true;
+    let camera;
+    async function start() {
+      const stream = await navigator.mediaDevices.getUserMedia({ video: FULL_SENSOR });
+      [camera] = stream.getVideoTracks();
+      if (!open) return camera.stop();
+      camera.addEventListener('ended', () => fail());
+      video.current.srcObject = stream;
+      return setTrack(camera);
+    }
+    start().catch(() => open && fail());
+    return () => {
+      open = false;
+      camera?.stop();
+    };
+  }, []);
+
+  useEffect(() => {
+    if (track?.getCapabilities().torch) track.applyConstraints({ advanced: [{ torch }] }).catch(() => fail());
+  }, [track, torch]);
+
+  return (
+    <div style={{ position: 'relative', ...area }}>
+      <video ref={video} autoPlay playsInline muted aria-hidden style={filling} onPlaying={onReady} />
+      {guide && (
+        <img data-testid="framing-guide" alt="" src={guide.source.uri} style={{ ...filling, opacity: guide.opacity }} />
+      )}
+    </div>
+  );
+}
