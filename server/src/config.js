@@ -102,6 +102,7 @@ export function readConfig(env) {
     trustProxy: setting('TRUST_PROXY', proxies, false),
     s3: objectStore(),
     logLevel: setting('LOG_LEVEL', oneOf(LOG_LEVELS), 'info'),
+    requestsPerMinute: setting('REQUESTS_PER_MINUTE', wholeNumber(60, 1e9), 600_000),
   };
   if (problems.length > 0) throw new StartupError(problems.join('\n'));
   return config;

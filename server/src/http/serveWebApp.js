@@ -1,0 +1,21 @@
+import fastifyStatic from '@fastify/static';
+
+const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+// Anything else under /app is one of the app's own screens, such as /app/visits/ID.
+const BUILT_FILE = /^(?!.*\.\.)[\w@-][\w@./-]*\.[a-z0-9]+$/;
+
+/** Serves the browser app under /app, from the compressed copies that the build leaves beside each file. */
+export async function serveWebApp(app, { webDir }) {
+  await app.register(fastifyStatic, { serve: false, preCompressed: true, cacheControl: false, dotfiles: 'ignore' });
+
+  app.get('/', (_request, reply) => reply.redirect('/app/'));
+  // The service worker's scope is /app/, so it could not start /app offline.
+  app.get('/app', (_request, reply) => reply.redirect('/app/'));
+  app.get('/app/*', { config: { webApp: true } }, (request, reply) => {
+    const file = BUILT_FILE.test(request.params['*']) ? request.params['*'] : 'index.html';
+    return reply
+      .header('cache-control', NAMED_BY_CONTENT.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache')
+      .header('vary', 'accept-encoding')
+      .sendFile(file, webDir);
+  });
+}
