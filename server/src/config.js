@@ -24,7 +24,9 @@ const wholeNumber = (min, max) => ({
 const address = (...schemes) => ({
   expected: `an address that starts with ${schemes.map((scheme) => `${scheme}://`).join(' or ')}`,
   read: (value) =>
-    URL.canParse(value) && schemes.some((scheme) => value.toLowerCase().startsWith(`${scheme}://`))
+    URL.canParse(value) &&
+    !value.endsWith('://') &&
+    schemes.some((scheme) => value.toLowerCase().startsWith(`${scheme}://`))
       ? value.replace(/\/+$/, '')
       : undefined,
 });

@@ -17,6 +17,9 @@ export function sqliteKysely(connection, { beforeQuery = () => {} } = {}) {
       if (statement.reader) return { rows: statement.all(parameters) };
       return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
     },
+    async *streamQuery({ sql, parameters }) {
+      for (const row of connection.prepare(sql).iterate(parameters)) yield { rows: [row] };
+    },
   };
   const driver = {
     init: nothing,
