@@ -12,6 +12,8 @@ export const palette = {
   white: '#FFFFFF',
   black: '#000000',
   scrim: 'rgba(0, 0, 0, 0.6)',
+  pressed: 'rgba(128, 140, 160, 0.3)',
+  shadow: '0 1px 3px rgba(20, 24, 31, 0.16)',
   clear: 'transparent',
 };
 
@@ -34,7 +36,7 @@ export const stateTones = {
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { control: 6, card: 10, pill: 999 };
-export const size = { target: 48, content: 760, wideScreen: 1024 };
+export const size = { target: 48, topBar: 56, content: 760, wideScreen: 1024 };
 
 export const theme = {
   ...MD3LightTheme,

@@ -1,0 +1,8 @@
+module.exports = (api) => {
+  api.cache(true);
+  return {
+    presets: ['babel-preset-expo'],
+    // Leaves the parts of Paper that the app never imports out of a release bundle.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
+  };
+};

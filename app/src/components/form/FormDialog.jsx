@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import ActionButton from '../atoms/ActionButton';
+import DialogBox from '../molecules/DialogBox';
+import DiscardDialog from './DiscardDialog';
+import FormOutcome from './FormOutcome';
+import FormRoot from './FormRoot';
+
+/** Cancel closes it at once. The Back button and the Escape key are pressed by habit, so they ask first. */
+export default function FormDialog({ title, onDismiss, children, onSaved, submitLabel, ...form }) {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  return (
+    <FormRoot {...form}>
+      {(formik) => (
+        <DialogBox
+          title={title}
+          onDismiss={formik.dirty ? () => setAsking(true) : onDismiss}
+          actions={
+            <>
+              <ActionButton kind="plain" label={t('common.cancel')} onPress={onDismiss} />
+              <ActionButton
+                label={submitLabel ?? t('common.save')}
+                loading={formik.isSubmitting}
+                onPress={formik.submitForm}
+              />
+            </>
+          }
+        >
+          {typeof children === 'function' ? children(formik) : children}
+          <FormOutcome onSaved={onSaved} />
+          {asking && <DiscardDialog onAnswer={(discard) => (discard ? onDismiss() : setAsking(false))} />}
+        </DialogBox>
+      )}
+    </FormRoot>
+  );
+}

@@ -1,0 +1,19 @@
+import { useState } from 'react';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import DiscardDialog from './DiscardDialog';
+
+/** Asks before the screen is left while it holds unsaved changes. */
+export default function LeaveGuard({ active }) {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState(null);
+  usePreventRemove(active, ({ data }) => setLeaving(data.action));
+  if (!leaving) return null;
+  return (
+    <DiscardDialog
+      onAnswer={(discard) => {
+        setLeaving(null);
+        if (discard) navigation.dispatch(leaving);
+      }}
+    />
+  );
+}

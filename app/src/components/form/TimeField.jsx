@@ -1,0 +1,7 @@
+import MomentInput from '../../services/device/views/MomentInput';
+import { useFormField } from './useFormField';
+
+export default function TimeField({ name, label, hint }) {
+  const { value, error, setValue } = useFormField(name);
+  return <MomentInput mode="time" {...{ label, hint, value, error }} onChange={setValue} />;
+}

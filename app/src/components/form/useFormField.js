@@ -1,0 +1,22 @@
+import { use, useEffect } from 'react';
+import { getIn, useFormikContext } from 'formik';
+import { ShownFields } from './FormRoot';
+
+/** A field's value and error. What the server said of it stands until its value changes. */
+export function useFormField(name) {
+  const { values, errors, submitCount, status, setFieldValue, submitForm } = useFormikContext();
+  const shown = use(ShownFields);
+  useEffect(() => {
+    shown.add(name);
+    return () => shown.delete(name);
+  }, [shown, name]);
+
+  const value = getIn(values, name);
+  const refused = status.refusal && getIn(status.refusal.values, name) === value && status.refusal.fields[name];
+  return {
+    value,
+    error: (submitCount > 0 && errors[name]) || refused || undefined,
+    setValue: (next) => setFieldValue(name, next),
+    submit: submitForm,
+  };
+}

@@ -1,0 +1,25 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { Text } from 'react-native-paper';
+import { space } from '../../core/theme';
+import { layout } from '../../styles/layout';
+import Cluster from '../atoms/Cluster';
+import Overlay from './Overlay';
+
+export default function DialogBox({ title, onDismiss, children, actions }) {
+  return (
+    <Overlay label={title} onDismiss={onDismiss}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <Text role="heading" aria-level={2} variant="titleLarge" style={layout.bold}>
+          {title}
+        </Text>
+        {children}
+      </ScrollView>
+      <Cluster style={styles.actions}>{actions}</Cluster>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: space.lg, padding: space.xl, paddingBottom: space.sm },
+  actions: { justifyContent: 'flex-end', padding: space.lg },
+});

@@ -1,0 +1,10 @@
+export const OWNERS = ['owner'];
+export const MANAGERS = [...OWNERS, 'manager'];
+export const STAFF = [...MANAGERS, 'crew'];
+export const CLIENTS = ['client'];
+export const EVERYONE = [...STAFF, ...CLIENTS];
+
+export const isManager = (user) => MANAGERS.includes(user.role);
+
+/** A manager who is limited to some teams. */
+export const isLimited = (user) => user.role === 'manager' && Array.isArray(user.managesTeamIds);

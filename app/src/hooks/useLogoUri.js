@@ -1,0 +1,6 @@
+import { useSession } from './useSession';
+
+export function useLogoUri() {
+  const { serverUrl, company } = useSession();
+  return company?.logoUrl ? `${serverUrl}${company.logoUrl}` : undefined;
+}

@@ -1,0 +1,53 @@
+import { Suspense, lazy, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ThemeProvider } from 'react-native-paper';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import LoadingState from '../components/molecules/LoadingState';
+import { brandedTheme, palette, theme } from '../core/theme';
+import { useSession } from '../hooks/useSession';
+import { linkingFor, stateWith } from './linking';
+import ScreenBoundary from './ScreenBoundary';
+import ScreenStack from './ScreenStack';
+import { screenPlan } from './screenTable';
+
+// The drawer brings the animation and gesture libraries, which the portal has no need to download.
+const StaffDrawer = lazy(() => import('./StaffDrawer'));
+
+const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: palette.navy, background: palette.page, border: palette.line },
+};
+
+export default function AppNavigator() {
+  const { t } = useTranslation();
+  const { status, user, company, startsOver, landing } = useSession();
+  const signedIn = status === 'signed_in';
+  const plan = useMemo(() => screenPlan({ status, user }), [status, user]);
+  const linking = useMemo(() => linkingFor(plan, { signedIn }), [plan, signedIn]);
+
+  const brandColor = signedIn && user.role === 'client' && company.brandColor;
+  const look = useMemo(() => (brandColor ? brandedTheme(brandColor) : theme), [brandColor]);
+  const owner = signedIn ? company.name : t('common.appName');
+
+  return (
+    <ThemeProvider theme={look}>
+      <NavigationContainer
+        theme={NAVIGATION_THEME}
+        linking={linking}
+        initialState={startsOver ? stateWith(plan, [landing ?? { name: plan.home }]) : undefined}
+        fallback={<LoadingState />}
+        documentTitle={{ formatter: (options) => [options?.title, owner].filter(Boolean).join(' · ') }}
+      >
+        {plan.menu.length > 0 ? (
+          <ScreenBoundary>
+            <Suspense fallback={<LoadingState />}>
+              <StaffDrawer plan={plan} />
+            </Suspense>
+          </ScreenBoundary>
+        ) : (
+          <ScreenStack plan={plan} />
+        )}
+      </NavigationContainer>
+    </ThemeProvider>
+  );
+}

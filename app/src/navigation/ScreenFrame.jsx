@@ -1,0 +1,21 @@
+import { Suspense } from 'react';
+import { View } from 'react-native';
+import { useNavigationState } from '@react-navigation/native';
+import LoadingState from '../components/molecules/LoadingState';
+import { layout } from '../styles/layout';
+import ScreenBoundary from './ScreenBoundary';
+import { currentSectionIndex } from './sections';
+
+export default function ScreenFrame({ route, children }) {
+  const leftBehind = useNavigationState(({ routes }) =>
+    routes.slice(0, currentSectionIndex(routes)).some(({ key }) => key === route.key),
+  );
+  if (leftBehind) return null;
+  return (
+    <View role="main" style={layout.page}>
+      <ScreenBoundary>
+        <Suspense fallback={<LoadingState />}>{children}</Suspense>
+      </ScreenBoundary>
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import { useCallback, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import LoadingState from '../components/molecules/LoadingState';
+import { WorkspaceProvider } from '../context/WorkspaceProvider';
+import { useSession } from '../hooks/useSession';
+import StartFailure from '../screens/Auth/StartFailure';
+import { host } from '../services/device/host';
+import AppNavigator from './AppNavigator';
+
+/** Opens the workspace of whoever is signed in, and starts the screens afresh when that changes. */
+export default function SessionGate() {
+  const { language } = useTranslation().i18n;
+  const { status, serverUrl, token, user, company, deactivated, startError, takeMe } = useSession();
+  const onMe = useCallback((me) => takeMe(me, token), [takeMe, token]);
+  useEffect(() => host.declareLanguage(language), [language]);
+
+  if (status === 'loading') return startError ? <StartFailure /> : <LoadingState />;
+  if (!user) return <AppNavigator key={status} />;
+  return (
+    <WorkspaceProvider key={`${user.id} ${token}`} {...{ serverUrl, token, user, company, deactivated, onMe }}>
+      <AppNavigator key={`${status} ${user.role}`} />
+    </WorkspaceProvider>
+  );
+}

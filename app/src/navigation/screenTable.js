@@ -1,0 +1,28 @@
+import { lazy } from 'react';
+import { drawerEntriesFor, isOpenTo } from '../data/drawerEntries';
+import { screens as field } from '../screens/App/Field';
+import { screens as office } from '../screens/App/Office';
+import { screens as outbox } from '../screens/App/Outbox';
+import { screens as photos } from '../screens/App/Photos';
+import { screens as setup } from '../screens/App/Setup';
+import { screens as auth } from '../screens/Auth';
+
+const SCREENS = [auth, field, office, outbox, photos, setup]
+  .flat()
+  .map((screen) => ({ ...screen, component: lazy(screen.load) }));
+
+export const screenNamed = (name) => SCREENS.find((screen) => screen.name === name);
+
+/**
+ * What this session can open: its `screens`, the one that is `home`, and the `menu` of its drawer.
+ * Whoever is not signed in to a company has one screen, and the public ones.
+ */
+export function screenPlan({ status, user }) {
+  if (status !== 'signed_in') {
+    const home = status === 'joining' ? 'Join' : 'SignIn';
+    return { home, menu: [], screens: SCREENS.filter(({ name, roles }) => name === home || roles === 'public') };
+  }
+  const screens = SCREENS.filter((screen) => screen.roles === 'public' || isOpenTo(user, screen));
+  const menu = drawerEntriesFor(user).filter((entry) => screenNamed(entry.screen));
+  return { home: menu[0]?.screen ?? 'Portal', menu, screens };
+}

@@ -1,0 +1,27 @@
+import { bearer, createHttp } from './createHttp';
+
+const failureListeners = new Set();
+let sessionToken = null;
+
+/** Calls the server as whoever is signed in, unless a request brings its own `baseURL` and `Authorization`. */
+export const http = createHttp({
+  onFailure(failure, request) {
+    const ownToken = sessionToken && request?.headers.Authorization === authHeaders().Authorization;
+    if (ownToken) failureListeners.forEach((listener) => listener(failure));
+  },
+});
+
+export function connect({ serverUrl, token }) {
+  sessionToken = token;
+  http.defaults.baseURL = serverUrl;
+  http.defaults.headers.common.Authorization = authHeaders().Authorization;
+}
+
+/** Tells the listener of each call that fails under the session's own token. Returns the way to stop. */
+export function watchFailures(listener) {
+  failureListeners.add(listener);
+  return () => failureListeners.delete(listener);
+}
+
+export const serverAddress = (path) => `${http.defaults.baseURL}${path}`;
+export const authHeaders = () => bearer(sessionToken);

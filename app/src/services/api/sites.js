@@ -1,0 +1,16 @@
+import { collection } from './collection';
+import { http } from './http';
+
+// Rows without coordinates are looked up one by one, at the geocoder's pace.
+const IMPORT_TIMEOUT_MS = 10 * 60_000;
+
+export const sitesApi = {
+  ...collection('/sites'),
+  geocode: async (address) => (await http.post('/geocode', { address })).data,
+
+  /** `bytes` is an ArrayBuffer. Decoding it here would garble a file that the server should refuse. */
+  async importCsv(bytes, { dryRun }) {
+    const request = { params: { dryRun }, headers: { 'Content-Type': 'text/csv' }, timeout: IMPORT_TIMEOUT_MS };
+    return (await http.post('/sites/import', bytes, request)).data;
+  },
+};

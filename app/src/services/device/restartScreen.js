@@ -1,0 +1,2 @@
+/** On a phone all of the code is already there, so drawing again is enough. */
+export const restartScreen = (drawAgain) => drawAgain();
