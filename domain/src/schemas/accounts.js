@@ -1,4 +1,4 @@
-import { email, formatted, id, record, text } from './fields.js';
+import { choice, email, formatted, id, record, text } from './fields.js';
 import { LONGEST } from './lengths.js';
 
 const code = formatted(
@@ -7,7 +7,7 @@ const code = formatted(
   (typed) => typed.normalize('NFKC').replace(/[\s.-]/g, ''),
 );
 
-export const signInStart = record({ email: email().required() });
+export const signInStart = record({ email: email().required(), language: choice(['en', 'es']) });
 export const signInVerify = record({ email: email().required(), code: code.required() });
 export const companyChoice = record({ companyId: id().required() });
 export const ownProfile = record({ name: text(LONGEST.name).required() });

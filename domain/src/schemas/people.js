@@ -35,3 +35,5 @@ export const userFilters = record({
   teamId: id(),
   clientId: id(),
 });
+
+export const inviteChanges = record({ ...standing, role: choice(ROLES) });

@@ -18,8 +18,23 @@ const details = record({
 
 export const newSite = details.shape({ id: id() });
 export const siteChanges = details.partial();
-export const siteHere = record({ ...place, id: id() });
 export const geocodeRequest = record({ address });
+
+/** Whether a new site gives no more than a name and a position, as "New site here" does. */
+export const isSiteHere = (site) =>
+  Object.entries(site).every(([field, value]) => value === undefined || field === 'id' || field in place);
+
+const unlessSiteHere = (field) =>
+  field.optional().test({
+    name: 'requiredOfFullSite',
+    message: { code: 'required' },
+    test: (value, { parent }) => value !== undefined || isSiteHere(parent),
+  });
+
+export const anyNewSite = newSite.shape({
+  address: unlessSiteHere(address),
+  clientId: unlessSiteHere(details.fields.clientId),
+});
 
 /** `{lat, lng}` from `51.5,-0.12`, or null. */
 export function readPosition(typed) {

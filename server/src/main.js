@@ -1,0 +1,35 @@
+import { readConfig, StartupError } from './config.js';
+import { createServer } from './createServer.js';
+
+const LISTEN_FAILURES = {
+  EADDRINUSE: 'PORT is already in use.',
+  EACCES: 'PORT may not be used by this account.',
+  EADDRNOTAVAIL: 'HOST is not an address of this machine.',
+  ENOTFOUND: 'HOST is not an address of this machine.',
+  EAI_AGAIN: 'HOST is not an address of this machine.',
+};
+
+const printCode = (email, code) => console.log(`Sign-in code for ${email}: ${code}`);
+
+async function serve() {
+  const config = readConfig(process.env);
+  const server = await createServer({ config, onSignInCode: config.smtpUrl ? undefined : printCode });
+  const url = await server.listen().catch((error) => {
+    throw error.code in LISTEN_FAILURES ? new StartupError(LISTEN_FAILURES[error.code]) : error;
+  });
+  server.startJobs();
+
+  // A terminal signals npm and the server alike, and npm passes its signal on, so one stop can arrive twice.
+  let closing;
+  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => (closing ??= server.close()));
+
+  console.log(`Proof Service is running at ${url}`);
+  if (!config.smtpUrl) console.log('SMTP_URL is not set, so mail is saved as files and sign-in codes appear here.');
+}
+
+try {
+  await serve();
+} catch (error) {
+  console.error(error instanceof StartupError ? error.message : error);
+  process.exit(1);
+}

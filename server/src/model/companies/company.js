@@ -1,0 +1,55 @@
+import { randomUUID } from 'node:crypto';
+import { RADIUS_M } from '@proof/domain/limits';
+import { madeEarlier } from '../../access/lookup.js';
+import { loadCompany } from '../../access/standing.js';
+import { actAs } from '../accounts/sessions.js';
+import { spendQuota } from '../quotas.js';
+import { insertRow, newRecord, updateRow, writeSetup } from '../setupRecords.js';
+import { afterCompanyChange } from '../visits/followSetup.js';
+import { offsetsOf } from './offsets.js';
+
+export { loadCompany };
+
+const DEFAULTS = { brandColor: '#003F75', defaultRadiusM: RADIUS_M.initial, language: 'en', crewSeeAllSites: 1 };
+
+const settingColumns = ({ crewSeeAllSites, ...settings }) =>
+  crewSeeAllSites === undefined ? settings : { ...settings, crewSeeAllSites: Number(crewSeeAllSites) };
+
+export function presentCompany({ clock, mailer, geocoder }, { isOffice }, { logoKey, setupSeq, ...company }) {
+  return {
+    ...company,
+    logoUrl: logoKey && `/${logoKey}`,
+    offsets: offsetsOf(company.timeZone, clock.now()),
+    setupVersion: setupSeq,
+    geocoding: geocoder !== null,
+    mailLeavesServer: isOffice ? mailer.leavesServer : undefined,
+  };
+}
+
+export async function createCompany(deps, actor, { id = randomUUID(), ownerName, ...settings }, address) {
+  const now = deps.clock.now();
+  const company = await deps.db.write(async (trx) => {
+    const owners = trx.selectFrom('users').where((eb) => eb.and({ email: actor.email, role: 'owner', active: 1 }));
+    const owned = trx.selectFrom('companies').where('id', 'in', owners.select('companyId'));
+    if (!(await madeEarlier(trx, 'companies', owned, id))) {
+      await spendQuota(deps, trx, 'companiesByAddress', address);
+      await spendQuota(deps, trx, 'companiesByEmail', actor.email);
+      await insertRow(trx, 'companies', { id, ...DEFAULTS, ...settingColumns(settings), createdAt: now.toISOString() });
+      const owner = { ...newRecord(deps, id, { name: ownerName }), email: actor.email, role: 'owner', active: 1 };
+      await insertRow(trx, 'users', owner);
+    }
+    const owner = await owners.select('id').where('companyId', '=', id).executeTakeFirstOrThrow();
+    await actAs(trx, actor, owner.id, now);
+    return loadCompany(trx, id);
+  });
+  return presentCompany(deps, { isOffice: true }, company);
+}
+
+export const changeCompany = (deps, actor, changes) =>
+  writeSetup(deps, actor.companyId, async (trx, seq) => {
+    const before = await loadCompany(trx, actor.companyId);
+    await updateRow(trx, 'companies', before, settingColumns(changes));
+    const after = await loadCompany(trx, actor.companyId);
+    if (after.timeZone !== before.timeZone) await afterCompanyChange(deps, trx, seq, { before, after });
+    return presentCompany(deps, actor, after);
+  });
