@@ -14,7 +14,8 @@ export const VISIT_FLAGS = [
   'photos_missing',
 ];
 
-export const CLOCK_TOLERANCE = 10 * MINUTE;
+const CLOCK_TOLERANCE = 10 * MINUTE;
+const LIVE_WITHIN = 2 * MINUTE;
 
 /** Sets a flag, or clears it. Gives the same visit back when there is nothing to change. */
 export function withFlag(visit, flag, present = true) {
@@ -25,6 +26,9 @@ export function withFlag(visit, flag, present = true) {
 export const flagIf = (visit, flag, condition) => (condition ? withFlag(visit, flag) : visit);
 
 export const isInTheFuture = (at, now) => millis(at) - millis(now) > CLOCK_TOLERANCE;
+
+/** Whether an action waited on the phone, and so may not have known what happened meanwhile. */
+export const arrivesLate = (at, now) => millis(now) - millis(at) > LIVE_WITHIN;
 
 /** An old `at` alone is no mismatch: that is only time spent offline. */
 export const clockDisagrees = ({ at, deviceTime, now }) =>

@@ -1,7 +1,7 @@
 import { hasPosition } from '../geo/distance.js';
 import { localDate, millis } from '../time/localTime.js';
 import { missingForCheckOut } from './checkOutGate.js';
-import { flagIf } from './flags.js';
+import { arrivesLate, flagIf } from './flags.js';
 import { asKnown } from './mergeTick.js';
 import { WorkRefusal } from './refusal.js';
 import { acceptsWorkAt, attendanceOf, departureOf } from './standing.js';
@@ -31,7 +31,8 @@ function judged(visit, fix, part, { now, known, released }) {
   };
 }
 
-function withAttendance(visit, user, changes) {
+function withAttendance(visit, { user, clockRanBackwards }, facts) {
+  const changes = { ...facts, ...(clockRanBackwards && { clockRanBackwards }) };
   const own = attendanceOf(visit, user.id);
   const blank = {
     userId: user.id,
@@ -51,18 +52,23 @@ function withFixFlags(visit, fix, unverifiedFlag) {
   return flagIf(flagIf(visit, unverifiedFlag, !fix.verified), 'mock_location', fix.mocked);
 }
 
+/** Someone who came after a colleague had finished, with a phone that had not heard of it. */
+const unawareOfCompletion = (visit, sent, { now, seen }) =>
+  seen ? seen.visitVersion < visit.version : arrivesLate(sent.at, now);
+
 export function mergeCheckIn(visit, sent, context) {
   const { user, released } = context;
   const own = attendanceOf(visit, user.id);
   if (sameInstant(own?.checkIn, sent)) return visit;
-  if (!released && !acceptsWorkAt(visit, user.id, sent.at)) throw new WorkRefusal('visit_closed');
+  const excused = released || (!own && visit.checkOut && unawareOfCompletion(visit, sent, context));
+  if (!excused && !acceptsWorkAt(visit, user.id, sent.at)) throw new WorkRefusal('visit_closed');
   if (own?.checkIn && (departureOf(own) || millis(own.checkIn.at) < millis(sent.at))) return visit;
 
   const fix = judged(visit, sent, 'checkIn', context);
   const isEarliest = !visit.checkIn || millis(fix.at) < millis(visit.checkIn.at);
   const joins = !released && !visit.crewIds.includes(user.id);
   const started = {
-    ...withAttendance(visit, user, { checkIn: fix }),
+    ...withAttendance(visit, context, { checkIn: fix }),
     ...(isEarliest && { checkIn: fix }),
     ...(isEarliest && !visit.scheduledAt && { date: localDate(fix.at, visit.site.offsets) }),
     ...(joins && { crewIds: [...visit.crewIds, user.id], crew: [...visit.crew, { id: user.id, name: user.name }] }),
@@ -100,19 +106,20 @@ export function mergeCheckOut(visit, { photos = [], reportFrom = 'server', ...se
 
   const fix = judged(visit, sent, 'checkOut', context);
   const left = {
-    ...withAttendance(visit, user, { checkOut: fix, photos: photos.map(({ id, phase }) => ({ id, phase })) }),
+    ...withAttendance(visit, context, { checkOut: fix, photos: photos.map(({ id, phase }) => ({ id, phase })) }),
     ...(!visit.checkOut && { checkOut: fix, reportFrom }),
   };
   const clockWentBack = Boolean(own?.checkIn) && millis(fix.at) < millis(own.checkIn.at);
   return withFixFlags(flagIf(left, 'clock_mismatch', clockWentBack), fix, 'check_out_unverified');
 }
 
-export function mergeUnfinished(visit, sent, { user, now }) {
+export function mergeUnfinished(visit, sent, context) {
+  const { user, now } = context;
   const own = attendanceOf(visit, user.id);
   if (sameInstant(own?.unfinished, sent)) return visit;
   if (departureOf(own)) throw new WorkRefusal('visit_closed');
   if (!own) throw new WorkRefusal(visit.checkOut ? 'visit_closed' : 'not_checked_in');
   if (!isValidReason(sent.reason)) throw new WorkRefusal('reason_required', { field: 'unfinished.reason' });
   const unfinished = { at: new Date(sent.at).toISOString(), receivedAt: now, reason: sent.reason.trim() };
-  return withAttendance(visit, user, { unfinished });
+  return withAttendance(visit, context, { unfinished });
 }

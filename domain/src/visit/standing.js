@@ -27,5 +27,6 @@ export const visitInProgress = (visits, userId) =>
 export function acceptsWorkAt(visit, userId, at) {
   const attendance = attendanceOf(visit, userId);
   const end = attendance ? departureOf(attendance) : visit.checkOut;
-  return !end || millis(at) <= millis(end.at);
+  // After a clock has gone back, its times no longer say what came first.
+  return !end || Boolean(attendance?.clockRanBackwards) || millis(at) <= millis(end.at);
 }

@@ -1,0 +1,57 @@
+// A visit carries its own copy of its site, client, checklist and crew. Until check-in the copy follows the setup.
+import { localDate } from '@proof/domain/time/localTime';
+import { offsetsAround } from '@proof/domain/time/zones';
+import { siteFields, templateFields } from '@proof/domain/visit/newVisit';
+import { visitTime } from '@proof/domain/visit/state';
+import { withInternal } from './store.js';
+
+const union = (first, second) => [...new Set([...first, ...second])];
+
+export const zoneOf = async (setup, site) => site.timeZone ?? (await setup.company()).timeZone;
+
+export const withClient = async (setup, visit, clientId) => ({
+  ...visit,
+  clientId,
+  clientName: (await setup.client(clientId))?.name ?? null,
+});
+
+export async function withSite(setup, visit, siteId = visit.siteId, around = visitTime(visit)) {
+  const site = await setup.site(siteId);
+  const timeZone = await zoneOf(setup, site);
+  const offsets = offsetsAround(timeZone, around);
+  const copy = siteFields({ ...site, timeZone, offsets });
+  const placed = { ...visit, ...copy, site: { ...copy.site, notes: site.notes }, date: localDate(around, offsets) };
+  return withClient(setup, placed, site.clientId);
+}
+
+export function withChecklistOf(visit, template) {
+  const replaced = visit.templateId === (template?.id ?? null) || visit.version === 0 ? [] : [visit.templateId];
+  const formerTemplateIds = union(visit.internal.formerTemplateIds, replaced);
+  return withInternal({ ...visit, ...templateFields(template) }, { formerTemplateIds });
+}
+
+export async function withTemplate(setup, visit, templateId = visit.templateId) {
+  const template = await setup.template(templateId);
+  return withChecklistOf(visit, template?.deletedAt ? null : template);
+}
+
+/** Those who drop out are remembered: work that their phones still hold is kept, not refused. */
+export async function withCrew(
+  setup,
+  visit,
+  { crewIds: assignedIds = visit.assignedIds, teamIds = visit.teamIds } = {},
+) {
+  const crew = await setup.crew(assignedIds, teamIds);
+  const crewIds = crew.map(({ id }) => id);
+  const formerCrewIds = union(
+    visit.internal.formerCrewIds,
+    visit.crewIds.filter((id) => !crewIds.includes(id)),
+  );
+  return withInternal({ ...visit, assignedIds, teamIds, crewIds, crew }, { formerCrewIds });
+}
+
+/** Gives a visit all of a plan: `{siteId, scheduledAt, templateId, crewIds, teamIds}`. */
+export async function withPlan(setup, visit, plan) {
+  const placed = await withSite(setup, { ...visit, scheduledAt: plan.scheduledAt }, plan.siteId);
+  return withCrew(setup, await withTemplate(setup, placed, plan.templateId ?? null), plan);
+}

@@ -1,0 +1,57 @@
+// What is copied out of a visit's document, so that SQL can find it.
+import { millis } from '@proof/domain/time/localTime';
+import { MISSED_AFTER, canReopen, isOpen, minutesOnSite, visitTime } from '@proof/domain/visit/state';
+import { markShelfOf, openShelfOf } from '../../db/visitShelves.js';
+
+/** Marks are a visit's flags, and these. */
+const MARKS = {
+  ad_hoc: (visit) => visit.adHoc,
+  called_off: (visit) => visit.cancelledAt,
+  underway: (visit) => visit.state === 'in_progress' || (visit.state === 'scheduled' && !visit.scheduledAt),
+  unassigned: (visit) => visit.state === 'scheduled' && visit.crewIds.length === 0,
+  to_redo: (visit) => visit.state === 'cancelled' && canReopen(visit),
+  report_failed: (visit) => visit.reportStatus === 'failed',
+};
+
+const marksOf = (visit) => [...visit.flags, ...Object.keys(MARKS).filter((mark) => MARKS[mark](visit))];
+
+/** All that scopes and filters look at. */
+export const factsOf = (visit) => ({
+  companyId: visit.companyId,
+  siteId: visit.siteId,
+  clientId: visit.clientId,
+  scheduleId: visit.scheduleId,
+  state: visit.internal.withdrawn ? 'withdrawn' : visit.state,
+  date: visit.date,
+  sortAt: visitTime(visit),
+  crewIds: visit.crewIds.join(' '),
+  teamIds: visit.teamIds.join(' '),
+  marks: ` ${marksOf(visit).join(' ')} `,
+});
+
+export const rowOf = (visit, seq) => ({
+  ...factsOf(visit),
+  id: visit.id,
+  seq,
+  version: visit.version,
+  factsSeq: visit.internal.factsSeq,
+  quickBy: visit.internal.quickBy ?? null,
+  occurrence: visit.internal.occurrence ? `${visit.scheduleId} ${visit.internal.occurrence}` : null,
+  missedAfter:
+    visit.state === 'scheduled' && visit.scheduledAt
+      ? new Date(millis(visit.scheduledAt) + MISSED_AFTER).toISOString()
+      : null,
+  minutesOnSite: minutesOnSite(visit),
+});
+
+export function shelfRowsOf(visit) {
+  if (visit.internal.withdrawn) return [];
+  // Most of a history is completed, so a shelf of that state would shorten nothing.
+  const marks = visit.state === 'completed' ? marksOf(visit) : [visit.state, ...marksOf(visit)];
+  const shelves = new Set([
+    ...[visit.siteId, visit.clientId, visit.scheduleId, ...visit.crewIds, ...visit.teamIds].filter(Boolean),
+    ...marks.map((mark) => markShelfOf(visit.companyId, mark)),
+    ...(isOpen(visit) ? visit.crewIds.map(openShelfOf) : []),
+  ]);
+  return [...shelves].map((shelf) => ({ shelf, sortAt: visitTime(visit), id: visit.id }));
+}

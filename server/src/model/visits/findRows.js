@@ -1,0 +1,97 @@
+// Finds visits in time order by walking the shortest shelves that must hold them all, so that the cost of a page
+// does not grow with the years of history.
+import { addDaysToDate } from '@proof/domain/time/localTime';
+import { expressionBuilder } from 'kysely';
+import { markShelfOf } from '../../db/visitShelves.js';
+import { matching } from './matching.js';
+import { loadVisits } from './store.js';
+
+const eb = expressionBuilder();
+const MOST_SHELVES = 24;
+const WHOLE_COMPANY = null;
+const MARK_OF_FIGURE = { adHocCompleted: 'ad_hoc', missed: 'missed', flaggedCheckIns: 'check_in_unverified' };
+
+/** Enough to choose a view of the visit, and to tell whether a cached copy is current. */
+export const ROW = ['id', 'sortAt', 'version', 'companyId', 'siteId', 'crewIds', 'teamIds', 'quickBy'].map(
+  (column) => `visits.${column}`,
+);
+
+function shelvesFor({ scope, filters }) {
+  const marked = (...marks) => marks[0] && marks.map((mark) => markShelfOf(scope.companyId, mark));
+  const one = (id) => id && [id];
+  const states = filters.state?.split(',');
+  const shortestFirst = [
+    one(filters.scheduleId),
+    filters.state === 'in_progress' && marked('in_progress'),
+    marked(filters.mark),
+    one(filters.siteId),
+    one(scope.kind === 'crew' ? scope.userId : filters.crewId),
+    scope.kind === 'client' && scope.siteIds,
+    one(scope.clientId ?? filters.clientId),
+    marked(filters.flag ?? MARK_OF_FIGURE[filters.figure]),
+    one(filters.teamId),
+    states && !states.includes('completed') && marked(...new Set(states)),
+    scope.kind === 'teams' && [scope.userId, ...scope.teamIds, ...scope.siteIds],
+  ];
+  return shortestFirst.find((shelves) => shelves?.length > 0 && shelves.length <= MOST_SHELVES) ?? [WHOLE_COMPANY];
+}
+
+/** Bounds on `sortAt` that hold these dates in every time zone. */
+export const withinInstants = ({ from, to }, table) =>
+  eb.and(
+    [
+      from && eb(`${table}.sortAt`, '>=', addDaysToDate(from, -1)),
+      to && eb(`${table}.sortAt`, '<', addDaysToDate(to, 2)),
+    ].filter(Boolean),
+  );
+
+function walk(db, shelf, dates, condition, { after, direction, limit }) {
+  const table = shelf === WHOLE_COMPANY ? 'visits' : 'visitShelves';
+  const order = [`${table}.sortAt`, `${table}.id`];
+  // A cross join keeps SQLite to the order given: the shelf first.
+  const source =
+    shelf === WHOLE_COMPANY
+      ? db.selectFrom('visits')
+      : db.selectFrom(table).crossJoin('visits').where('shelf', '=', shelf).whereRef('visits.id', '=', order[1]);
+  return source
+    .select(ROW)
+    .where(withinInstants(dates, table))
+    .where(condition)
+    .$if(Boolean(after), (rest) =>
+      rest.where(eb(eb.refTuple(...order), direction === 'asc' ? '>' : '<', eb.tuple(...after))),
+    )
+    .orderBy(order[0], direction)
+    .orderBy(order[1], direction)
+    .limit(limit)
+    .execute();
+}
+
+export const placeOf = (row) => [row.sortAt, row.id];
+
+/** Up to `limit` rows of a view (`{scope, filters}`), from the place `after`. `also` is a further condition. */
+export async function findRows(db, view, { after, direction = 'asc', limit, also = eb.and([]) }) {
+  const condition = eb.and([matching(view, 'visits'), also]);
+  const page = { after, direction, limit };
+  const walks = shelvesFor(view).map((shelf) => walk(db, shelf, view.filters, condition, page));
+  if (view.filters.open) walks.push(walk(db, markShelfOf(view.scope.companyId, 'underway'), {}, condition, page));
+  if (walks.length === 1) return walks[0];
+
+  const rows = [...new Map((await Promise.all(walks)).flat().map((row) => [row.id, row])).values()];
+  rows.sort((first, second) => (first.sortAt + first.id < second.sortAt + second.id ? -1 : 1));
+  return (direction === 'asc' ? rows : rows.reverse()).slice(0, limit);
+}
+
+/** Every visit of a company that passes the filters, oldest first. For the server's own use: it checks no access. */
+export async function* eachVisit(db, companyId, filters) {
+  const view = { scope: { kind: 'company', companyId }, filters };
+  const limit = 200;
+  for (let after, more = true; more;) {
+    const rows = await findRows(db, view, { after, limit });
+    yield* await loadVisits(
+      db,
+      rows.map(({ id }) => id),
+    );
+    more = rows.length === limit;
+    after = more && placeOf(rows.at(-1));
+  }
+}

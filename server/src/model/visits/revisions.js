@@ -1,0 +1,69 @@
+// Earlier versions of sites and templates. They tell a phone that was out of date from a request that is wrong.
+import { blankItem } from '@proof/domain/visit/newVisit';
+import { attendanceOf } from '@proof/domain/visit/standing';
+
+export const keepRevision = (deps, trx, seq, record) =>
+  trx
+    .insertInto('setupRevisions')
+    .values({
+      recordId: record.id,
+      replacedIn: seq,
+      replacedAt: deps.clock.now().toISOString(),
+      body: JSON.stringify(record),
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+const revisionsSince = (trx, recordId, seq) =>
+  trx.selectFrom('setupRevisions').select('body').where('recordId', '=', recordId).where('replacedIn', '>', seq);
+
+/** The record as it was at a version or, failing that, at an instant. Undefined if it has not changed since. */
+export async function revisionOf(trx, visit, recordId, { version, at }) {
+  const row = await revisionsSince(trx, recordId, Math.max(version ?? 0, visit.internal.createdIn))
+    .$if(!Number.isInteger(version), (since) => since.where('replacedAt', '>', at))
+    .orderBy('replacedIn')
+    .limit(1)
+    .executeTakeFirst();
+  return row && JSON.parse(row.body);
+}
+
+/** The template that a phone was working from: null for none, undefined when it is the visit's own. */
+export async function templateOnPhone(trx, setup, visit, { seen, at }) {
+  const named = seen?.templateId;
+  const isFormer = named !== visit.templateId && visit.internal.formerTemplateIds.includes(named);
+  const templateId = isFormer ? named : visit.templateId;
+  if (!templateId) return isFormer ? null : undefined;
+  const version = named === templateId ? seen.templateVersion : null;
+  if (!isFormer && version === visit.templateVersion) return undefined;
+  const revision = await revisionOf(trx, visit, templateId, { version, at });
+  return revision ?? (isFormer || Number.isInteger(version) ? setup.template(templateId) : undefined);
+}
+
+/** Items of any version of the visit's templates, for a tick that its frozen checklist has no place for. */
+async function otherItems(trx, setup, visit) {
+  const templates = [];
+  for (const id of [visit.templateId, ...visit.internal.formerTemplateIds].filter(Boolean)) {
+    const rows = await revisionsSince(trx, id, visit.internal.createdIn).orderBy('replacedIn', 'desc').execute();
+    templates.push(await setup.template(id), ...rows.map(({ body }) => JSON.parse(body)));
+  }
+  return templates.flatMap(({ items }) => items.map(blankItem));
+}
+
+/** The `known` that the merge takes: as much of what the phone had as bears on this action. */
+export async function knownToPhone(trx, setup, visit, { kind, work }, { user, seen }) {
+  const at = attendanceOf(visit, user.id)?.checkIn?.at ?? work.at;
+  const known = {};
+  if (kind === 'checkIn' || kind === 'checkOut') {
+    known.site = await revisionOf(trx, visit, visit.siteId, { version: seen?.siteVersion, at });
+    // A phone can also be ahead of the site that a colleague's check-in froze.
+    if (!known.site && seen?.siteVersion > visit.site.version) known.site = await setup.site(visit.siteId);
+  }
+  if (kind === 'tick' || kind === 'checkOut') {
+    const template = await templateOnPhone(trx, setup, visit, { seen, at });
+    if (template !== undefined) known.checklist = template?.items.map(blankItem) ?? [];
+  }
+  if (kind === 'tick' && !visit.checklist.some(({ itemId }) => itemId === work.itemId)) {
+    known.otherItems = await otherItems(trx, setup, visit);
+  }
+  return known;
+}
