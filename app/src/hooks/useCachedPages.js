@@ -1,0 +1,21 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
+import { useQueryState, useStoredOptions } from './useStoredQuery';
+
+const firstPage = ({ pages }) => ({ pages: pages.slice(0, 1), pageParams: [null] });
+
+/** A paged list whose first page is cached. `fetchPage(cursor)` gives `{items, next}`. */
+export function useCachedPages(key, fetchPage, options = {}) {
+  const query = useInfiniteQuery({
+    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.next,
+    ...useStoredOptions(key, options, firstPage),
+  });
+  const { data, hasNextPage, isFetchingNextPage, fetchNextPage } = query;
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  const loadMore = useCallback(() => {
+    if (hasNextPage && !isFetchingNextPage) fetchNextPage();
+  }, [hasNextPage, isFetchingNextPage, fetchNextPage]);
+  return { items, loadMore, hasMore: hasNextPage, loadingMore: isFetchingNextPage, ...useQueryState(query) };
+}

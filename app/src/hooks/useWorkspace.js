@@ -1,0 +1,4 @@
+import { useContext } from 'react';
+import { WorkspaceContext } from '../context/WorkspaceContext';
+
+export const useWorkspace = () => useContext(WorkspaceContext);

@@ -1,0 +1,1 @@
+export const filePart = async (files, path, type) => [new Blob([await files.blob(path)], { type }), 'upload'];

@@ -1,0 +1,3 @@
+import { browserStore } from './browserStore';
+
+export const keyValue = browserStore('proof-records');

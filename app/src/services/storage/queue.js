@@ -1,0 +1,118 @@
+import { decode, encode } from './records.js';
+
+const NO_ITEMS = Object.freeze([]);
+
+export const folderOf = (id) => `work/${id}`;
+const backupOf = (id) => `queue/${id}`;
+/** A lane holds one visit's items, or the single item of a new site. */
+const laneIdOf = (item) => item.visitId ?? item.id;
+
+// Stands for a record that cannot be read, which is shown as failed and left on disk until someone discards it.
+const unreadable = (id) => ({ id, kind: 'unreadable', status: 'failed', order: 0, error: { code: 'unreadable' } });
+
+/**
+ * The outbox's items: one key each, with a second copy in a file because Android can wipe the keys. Items and lanes
+ * are immutable, so whatever is worked out from a lane can be remembered by its identity.
+ */
+export async function openQueue({ keyValue, files, siblings, name, makeRoom, onChange }) {
+  const prefix = `outbox/${name}/`;
+  const items = new Map();
+  const lanes = new Map();
+  let lastOrder = 0;
+
+  function place(id, item) {
+    const known = items.get(id);
+    if (known?.revision === item?.revision && known?.kind === item?.kind) return;
+    if (known) {
+      const rest = lanes.get(laneIdOf(known)).filter((other) => other !== known);
+      if (rest.length || (item && laneIdOf(item) === laneIdOf(known))) lanes.set(laneIdOf(known), rest);
+      else lanes.delete(laneIdOf(known));
+      items.delete(id);
+    }
+    if (item) {
+      const lane = [...(lanes.get(laneIdOf(item)) ?? []), item].sort((a, b) => a.order - b.order);
+      lanes.set(laneIdOf(item), lane);
+      items.set(id, item);
+      lastOrder = Math.max(lastOrder, item.order);
+    }
+  }
+
+  async function resolve(id, text) {
+    const item = decode(text);
+    if (item) return item;
+    const backup = await files.readText(backupOf(id));
+    return decode(backup) ?? ((text ?? backup) === null ? undefined : unreadable(id));
+  }
+
+  const read = async (id) => resolve(id, await keyValue.get(prefix + id).catch(() => null));
+
+  async function write(item) {
+    const text = encode(item);
+    await files.writeText(backupOf(item.id), text);
+    await keyValue.set(prefix + item.id, text).catch(async () => {
+      await makeRoom();
+      await keyValue.set(prefix + item.id, text);
+    });
+  }
+
+  async function erase(id) {
+    await files.remove(backupOf(id));
+    await keyValue.remove([prefix + id]);
+    await files.remove(folderOf(id));
+  }
+
+  /** `change(item)` sees what is stored now. It returns the new item, null to remove it, or the same to leave it. */
+  const update = (id, change) =>
+    siblings.exclusive(`item/${id}`, async () => {
+      const stored = await read(id);
+      const changed = stored && change(stored);
+      const item = changed && changed !== stored ? { ...changed, revision: stored.revision + 1 } : changed;
+      if (item !== stored) {
+        await (item ? write(item) : erase(id));
+        siblings.announce({ item: id });
+      }
+      const before = items.get(id);
+      place(id, item ?? undefined);
+      if (items.get(id) !== before) onChange();
+      return items.get(id);
+    });
+
+  async function add(fields, now) {
+    lastOrder = Math.max(now, lastOrder + 1);
+    const item = { status: 'pending', attempts: 0, ...fields, recordedAt: now, order: lastOrder, revision: 0 };
+    try {
+      await write(item);
+    } catch (error) {
+      // The person is told that it was not saved, so it must not come back at the next start.
+      await files.remove(backupOf(item.id));
+      throw error;
+    }
+    place(item.id, item);
+    siblings.announce({ item: item.id });
+    onChange();
+    return item;
+  }
+
+  // An item's record is written before its folder and removed before it, so listing in this order is safe.
+  const folders = await files.list('work');
+  const [stored, backups] = await Promise.all([keyValue.entries(prefix).catch(() => []), files.list('queue')]);
+  const texts = new Map(backups.map((id) => [id, null]));
+  stored.forEach(([key, text]) => texts.set(key.slice(prefix.length), text));
+  const found = await Promise.all([...texts].map(([id, text]) => resolve(id, text)));
+  found
+    .filter(Boolean)
+    .sort((a, b) => a.order - b.order)
+    .forEach((item) => place(item.id, item));
+  await Promise.all(folders.filter((id) => !texts.has(id)).map((id) => files.remove(folderOf(id))));
+
+  return {
+    add,
+    update,
+    remove: (id) => update(id, () => null),
+    reload: (id) => update(id, (item) => item),
+    get: (id) => items.get(id),
+    all: () => [...items.values()],
+    lane: (id) => lanes.get(id) ?? NO_ITEMS,
+    lanes: () => [...lanes.values()],
+  };
+}

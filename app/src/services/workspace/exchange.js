@@ -1,0 +1,101 @@
+import { createCourier } from '../outbox/courier.js';
+import { createSender } from '../outbox/sender.js';
+import { createSync } from './sync.js';
+
+const SYNC_EVERY_MS = 60_000;
+// A report leaves a moment after the last upload, so the first syncs after sending come sooner.
+const FOLLOW_UP_MS = [3000, 10_000];
+
+/** All traffic with the server: when to send, when to sync, and what is known about the connection. */
+export function createExchange(parts, { onMe, onSent, forgetScreens }) {
+  const { clock, onChange } = parts;
+  let status = { online: true, syncError: null, heldAt: [] };
+  let followUps = [];
+  let delivered = false;
+  let inFront = false;
+  let closed = false;
+  let timer;
+
+  function setStatus(changes) {
+    status = { ...status, ...changes };
+    onChange();
+  }
+
+  function reached(online) {
+    const reconnected = online && !status.online;
+    setStatus({ online });
+    if (reconnected) sender.sendNow();
+    else if (online) sender.gotThrough();
+  }
+
+  function planNextSync() {
+    clock.clearTimeout(timer);
+    if (inFront) timer = clock.setTimeout(sync, followUps.shift() ?? SYNC_EVERY_MS);
+  }
+
+  const sender = createSender({
+    ...parts,
+    deliver: createCourier(parts),
+    onDelivered([{ siteName, visitId }], { held }) {
+      delivered = true;
+      if (held && visitId && !status.heldAt.includes(siteName)) setStatus({ heldAt: [...status.heldAt, siteName] });
+      if (!status.online) reached(true);
+    },
+    onDrained() {
+      if (delivered) {
+        followUps = [...FOLLOW_UP_MS];
+        onSent();
+      }
+      delivered = false;
+      sync();
+    },
+  });
+
+  const syncer = createSync({
+    ...parts,
+    forgetScreens,
+    report: {
+      reached,
+      me: (me) => !closed && onMe(me),
+      synced(syncError) {
+        setStatus({ syncError });
+        planNextSync();
+      },
+    },
+  });
+  const sync = async () => (closed ? undefined : syncer.sync());
+  const sendNow = (options) => Promise.all([sender.sendNow(options), sync()]);
+
+  return {
+    sender,
+    sync,
+    forgetEverything: syncer.forgetEverything,
+    status: () => status,
+    sendNow: () => sendNow(),
+
+    /** Resolves when nothing is being sent or synced. */
+    async idle() {
+      do await Promise.all([syncer.idle(), sender.send()]);
+      while (syncer.idle() || sender.flights().length);
+    },
+
+    setInFront(isInFront) {
+      inFront = isInFront;
+      planNextSync();
+      if (inFront) sendNow();
+    },
+
+    /** The system's word on the network. It starts a try and never prevents one. */
+    hintConnected(connected) {
+      setStatus({ online: connected });
+      if (connected) sendNow({ restart: true });
+    },
+
+    async close() {
+      closed = true;
+      inFront = false;
+      planNextSync();
+      await sender.stop();
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+
+const FRESH_MS = 2000;
+
+export const isOutOfScope = (error) => error?.status === 403 || error?.status === 404;
+
+/** The screens' queries, mirrored in the screen cache. A query's `meta.toStore` says what of its data to keep. */
+export function createQueryClient(screenCache) {
+  // A cache that cannot be written only means a wait next time.
+  const ignore = () => {};
+  const queryCache = new QueryCache({
+    onSuccess(data, { meta, queryHash }) {
+      if (meta?.toStore) screenCache.write(queryHash, meta.toStore(data)).catch(ignore);
+    },
+    onError(error, query) {
+      if (!isOutOfScope(error)) return;
+      query.setState({ data: undefined });
+      screenCache.forget(query.queryHash).catch(ignore);
+    },
+  });
+  // The browser's idea of being online is only a hint, so a query always tries.
+  const queries = { networkMode: 'always', retry: false, staleTime: FRESH_MS };
+  return new QueryClient({ queryCache, defaultOptions: { queries } });
+}
