@@ -1,6 +1,6 @@
 import { MOST_PHOTOS } from '../limits.js';
 
-const REQUIRED_PHASES = ['before', 'after'];
+export const REQUIRED_PHASES = ['before', 'after'];
 
 export const shownPhotos = (visit) => visit.photos.filter((photo) => !photo.hidden);
 

@@ -1,0 +1,32 @@
+import { isManager } from '../../data/roles';
+import { photosApi } from '../../services/api/photos';
+import { saveFile } from '../../services/device/saveFile';
+import { useCachedQuery } from '../useCachedQuery';
+import { useSave } from '../useSave';
+import { useWorkspace } from '../useWorkspace';
+
+/** What this person may do to a photo. An action that is not allowed is missing. */
+export function usePhotoChanges({ photo, working }) {
+  const { user, fieldWork } = useWorkspace();
+  const { save, attempt } = useSave();
+  const { id, visitId } = photo;
+  const received = Boolean(photo.receivedAt);
+  const download = received && saveFile && (() => attempt(async () => saveFile(await photosApi.file(id), `${id}.jpg`)));
+
+  if (working && photo.takenBy === user.id && !photo.hidden) {
+    return {
+      download,
+      caption: (caption) => fieldWork.captionPhoto(visitId, id, caption),
+      discard: () => fieldWork.discardPhoto(visitId, id),
+    };
+  }
+  if (!received || !isManager(user)) return { download };
+  return {
+    download,
+    caption: (caption) => save(() => photosApi.update(id, { caption })),
+    setHidden: (hidden, reason) => save(() => photosApi.update(id, { hidden, reason })),
+  };
+}
+
+export const usePhotoLog = (photoId) =>
+  useCachedQuery(['photo-log', photoId], () => photosApi.log(photoId), { persist: false });

@@ -1,0 +1,23 @@
+import { PHOTO_PHASES } from '@proof/domain/limits';
+import BlackScreen from '../../../components/photos/BlackScreen';
+import { useFieldVisit } from '../../../hooks/useFieldVisit';
+import CameraPanel from './CameraPanel';
+
+export default function CameraScreen({ navigation, route }) {
+  const { visitId, phase, itemId } = route.params;
+  const query = useFieldVisit(visitId);
+  const close = () => navigation.popTo('VisitRun', { id: visitId }, { merge: true });
+
+  return (
+    <BlackScreen query={query} onClose={close}>
+      {(visit) => (
+        <CameraPanel
+          visit={visit}
+          firstPhase={PHOTO_PHASES.includes(phase) ? phase : PHOTO_PHASES[0]}
+          item={visit.checklist.find((item) => item.itemId === itemId)}
+          onDone={close}
+        />
+      )}
+    </BlackScreen>
+  );
+}

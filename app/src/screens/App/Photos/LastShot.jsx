@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+import { palette, radius } from '../../../core/theme';
+import Thumbnail from './Thumbnail';
+
+export default function LastShot({ visit, userId, disabled }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const own = visit.photos.filter((photo) => photo.takenBy === userId);
+  if (own.length === 0) return null;
+  const last = own.reduce((latest, photo) => (photo.takenAt >= latest.takenAt ? photo : latest));
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('photos.camera.lastShot')}
+      disabled={disabled}
+      onPress={() => navigation.navigate('PhotoViewer', { visitId: visit.id, photoId: last.id })}
+      style={({ pressed }) => [styles.frame, pressed && styles.pressed]}
+    >
+      <Thumbnail photo={last} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    width: 56,
+    height: 56,
+    overflow: 'hidden',
+    borderWidth: 2,
+    borderRadius: radius.card,
+    borderColor: palette.white,
+  },
+  pressed: { opacity: 0.7 },
+});
