@@ -1,0 +1,27 @@
+import { faNoteSticky } from '@fortawesome/free-solid-svg-icons/faNoteSticky';
+import { useTranslation } from 'react-i18next';
+import { momentText } from '../../helpers/visitTimes';
+import LabelledRow from '../molecules/LabelledRow';
+import Notice from '../molecules/Notice';
+
+/** What a crew needs to find a site and get in. */
+export default function VisitBriefing({ visit: { site, clientName, scheduledAt, crew } }) {
+  const { t, i18n } = useTranslation();
+  const facts = {
+    site: site.name,
+    address: site.address,
+    client: clientName,
+    due: scheduledAt && momentText(scheduledAt, site.offsets, i18n.language),
+    crew: crew.map(({ name }) => name).join(', '),
+  };
+  return (
+    <>
+      {Object.entries(facts)
+        .filter(([, value]) => value)
+        .map(([fact, value]) => (
+          <LabelledRow key={fact} label={t(`field.briefing.${fact}`)} value={value} />
+        ))}
+      {Boolean(site.notes) && <Notice icon={faNoteSticky} title={t('field.briefing.notes')} message={site.notes} />}
+    </>
+  );
+}

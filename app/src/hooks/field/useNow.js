@@ -1,0 +1,16 @@
+import { useEffect, useState } from 'react';
+import { MINUTE } from '@proof/domain/time/localTime';
+import { useInFront } from '../capture/useInFront';
+
+/** The time in milliseconds, kept within a minute of the clock while the app is in front. */
+export function useNow() {
+  const inFront = useInFront();
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    if (!inFront) return undefined;
+    const update = () => setNow(Date.now());
+    const timers = [setTimeout(update), setInterval(update, MINUTE)];
+    return () => timers.forEach(clearInterval);
+  }, [inFront]);
+  return now;
+}

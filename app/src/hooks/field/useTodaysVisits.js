@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+import { stateAt, visitTime } from '@proof/domain/visit/state';
+import { standingOn, visitInProgress } from '@proof/domain/visit/standing';
+import { todaysVisits } from '@proof/domain/visit/today';
+import { millis } from '@proof/domain/time/localTime';
+import { useFieldVisits } from '../useFieldVisits';
+import { useSession } from '../useSession';
+import { useNow } from './useNow';
+
+function sortOut(visits, { now, userId }) {
+  const today = todaysVisits(visits, { now, userId });
+  const todaysIds = new Set(today.map(({ id }) => id));
+  return {
+    today,
+    startable: today.filter((visit) => standingOn(visit, { now, userId }) === 'can_check_in'),
+    upcoming: visits
+      .filter((visit) => !todaysIds.has(visit.id) && visit.crewIds.includes(userId))
+      .filter((visit) => stateAt(visit, now) === 'scheduled')
+      .sort((first, second) => millis(visitTime(first)) - millis(visitTime(second))),
+    underWay: visitInProgress(visits, userId),
+  };
+}
+
+/** This person's visits: `today`, those of them still `startable`, the `upcoming` week, and the one `underWay`. */
+export function useTodaysVisits() {
+  const query = useFieldVisits();
+  const userId = useSession().user.id;
+  const now = useNow();
+  const sorted = useMemo(() => sortOut(query.data ?? [], { now, userId }), [query.data, now, userId]);
+  return { ...query, ...sorted };
+}
