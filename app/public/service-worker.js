@@ -47,6 +47,7 @@ self.addEventListener('activate', (event) => event.waitUntil(activate()));
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { origin, pathname } = new URL(request.url);
-  if (request.method !== 'GET' || origin !== self.location.origin || !pathname.startsWith('/app/')) return;
-  event.respondWith(request.mode === 'navigate' ? page(request) : file(request));
+  if (request.method !== 'GET' || origin !== self.location.origin) return;
+  if (pathname.startsWith('/app/')) event.respondWith(request.mode === 'navigate' ? page(request) : file(request));
+  else if (pathname === '/' || pathname === '/app') event.respondWith(Response.redirect('/app/'));
 });

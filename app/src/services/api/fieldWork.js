@@ -1,3 +1,5 @@
+import { bearer } from './createHttp.js';
+
 const STALLED_MS = 60_000;
 // Progress ends when the system has taken the bytes, which may be long before a slow link has carried them.
 const SLOWEST_BYTES_PER_MS = 2;
@@ -12,8 +14,11 @@ function answer({ data }, isOurs) {
 const naming = (id) => (data) => data.id === id;
 const isVisitOrReceipt = (id) => (data) => data.id === id && (data.held === true || Array.isArray(data.checklist));
 
-/** The calls of the outbox and the sync, over an axios instance that is bound to one person's token. */
-export function fieldWorkApi(http, clock) {
+/** The calls of the outbox and the sync. Each names its token, so a change of session never sends another's work. */
+export function fieldWorkApi({ http, clock }, { serverUrl, token }) {
+  const call = (method, url, { headers, ...config } = {}) =>
+    http.request({ method, url, baseURL: serverUrl, headers: { ...bearer(token), ...headers }, ...config });
+
   async function upload(url, fields, filePart, { signal, onProgress }) {
     const form = new FormData();
     for (const [name, value] of Object.entries(fields)) {
@@ -28,7 +33,8 @@ export function fieldWorkApi(http, clock) {
     signal.addEventListener('abort', abort);
     if (signal.aborted) abort();
     try {
-      return await http.post(url, form, {
+      return await call('POST', url, {
+        data: form,
         timeout: 0,
         signal: stop.signal,
         headers: { 'Content-Type': 'multipart/form-data' },
@@ -46,17 +52,18 @@ export function fieldWorkApi(http, clock) {
   }
 
   return {
-    me: async () => answer(await http.get('/me'), (data) => 'user' in data),
-    visit: async (id) => answer(await http.get(`/visits/${id}`), naming(id)),
+    me: async () => answer(await call('GET', '/me'), (data) => 'user' in data),
+    visit: async (id) => answer(await call('GET', `/visits/${id}`), naming(id)),
     visitChanges: async (params) =>
-      answer(await http.get('/visits', { params: { ...params, limit: FEED_PAGE } }), (data) => data.removed),
-    setupChanges: async (since) => answer(await http.get('/offline-copy', { params: { since } }), (data) => data.sites),
+      answer(await call('GET', '/visits', { params: { ...params, limit: FEED_PAGE } }), (data) => data.removed),
+    setupChanges: async (since) =>
+      answer(await call('GET', '/offline-copy', { params: { since } }), (data) => data.sites),
 
-    addSite: async (site, { signal }) => answer(await http.post('/sites', site, { signal }), naming(site.id)),
+    addSite: async (site, { signal }) => answer(await call('POST', '/sites', { data: site, signal }), naming(site.id)),
     putVisit: async (id, body, { signal }) =>
-      answer(await http.put(`/visits/${id}`, body, { signal }), isVisitOrReceipt(id)),
+      answer(await call('PUT', `/visits/${id}`, { data: body, signal }), isVisitOrReceipt(id)),
     editPhoto: async (id, changes, { signal }) =>
-      answer(await http.patch(`/photos/${id}`, changes, { signal }), naming(id)),
+      answer(await call('PATCH', `/photos/${id}`, { data: changes, signal }), naming(id)),
     sendPhoto: async (visitId, fields, filePart, transfer) =>
       answer(
         await upload(`/visits/${visitId}/photos`, fields, filePart, transfer),

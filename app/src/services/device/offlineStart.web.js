@@ -3,6 +3,6 @@ export function defineBackgroundWork() {}
 
 /** Keeps the app itself on this device, and asks the browser not to evict the queue when space runs short. */
 export async function prepareOfflineStart() {
-  await navigator.serviceWorker.register('/app/service-worker.js');
+  await navigator.serviceWorker.register('/app/service-worker.js', { scope: '/' });
   await navigator.storage.persist();
 }

@@ -23,7 +23,7 @@ export function postponed(item, failure, { now, early }) {
   const earlyTries = early ? (item.earlyTries ?? 0) + 1 : 0;
   const cut = judgeFailure(failure) === 'cut' && earlyTries < MOST_EARLY_TRIES;
   const waiting = { ...item, error: errorOf(failure), cut, earlyTries };
-  const asked = now + Math.min(HOUR, (failure.retryAfter ?? 0) * 1000);
+  const asked = now + Math.min(HOUR, (failure.retryAfterS ?? 0) * 1000);
   if (early) return { ...waiting, nextTryAt: Math.max(item.nextTryAt, asked) };
   const wait = WAITS[Math.min(item.attempts, WAITS.length - 1)];
   return { ...waiting, attempts: item.attempts + 1, nextTryAt: Math.max(now + wait, asked) };

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { createHttp } from '../api/http';
+import { http } from '../api/http';
 import { filePart } from '../device/filePart';
 import { openFiles } from '../device/files';
 import { newId } from '../device/ids';
@@ -21,7 +21,7 @@ const device = {
   filePart,
   joinSiblings,
   newId,
+  http,
 };
 
-export const openOnDevice = ({ serverUrl, token, user, company }) =>
-  openWorkspace({ serverUrl, user, company, device, http: createHttp({ serverUrl, token }) });
+export const openOnDevice = (session) => openWorkspace({ ...session, device });

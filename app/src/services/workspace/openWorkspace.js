@@ -15,10 +15,10 @@ const workspaceName = (serverUrl, user) => `${serverUrl.replace(/\W+/g, '-')}_${
 
 /**
  * One person's data and unsent work on this device. It imports nothing of React or the phone: `device` brings storage,
- * files, locks and the clock, and `http` is bound to that person's token. Nothing is sent until `setInFront(true)`,
+ * files, locks, HTTP and the clock. Nothing is sent until `setInFront(true)`,
  * `outbox.sendNow()` or the first new item.
  */
-export async function openWorkspace({ serverUrl, user, company, http, device }) {
+export async function openWorkspace({ serverUrl, token, user, company, device }) {
   const [changes, events] = [createSignal(), createSignal()];
   const { clock } = device;
   let latestCompany = company;
@@ -36,7 +36,7 @@ export async function openWorkspace({ serverUrl, user, company, http, device }) 
   const name = workspaceName(serverUrl, user);
   const stores = await openStores({ name, device, onChange: changes.emit, onQueueChange });
   const { files, screenCache, siblings, queue, setup, cursors } = stores;
-  const api = fieldWorkApi(http, clock);
+  const api = fieldWorkApi(device, { serverUrl, token });
   const parts = { ...device, ...stores, api, user, company: () => latestCompany, onChange: changes.emit };
   const visitSync = createVisitSync(parts);
 
