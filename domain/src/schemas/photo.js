@@ -33,7 +33,7 @@ export const photoUploadSchema = record({
 export const photoChangeSchema = record({
   caption: caption(),
   hidden: flag(),
-  reason: text(REASON_LENGTH.max).min(REASON_LENGTH.min).nullable(),
+  reason: text(REASON_LENGTH.max).nullable(),
 });
 
 export const reportUploadSchema = record({ evidenceHash: sha256().nullable() });

@@ -28,6 +28,10 @@ const WORDS = {
   not_a_code: 'Must be the six digits from the email',
   not_a_cursor: 'Must be a cursor from an earlier answer',
   not_an_image: 'Must be a PNG, JPEG or WebP picture',
+  not_a_jpeg: 'Must be a whole JPEG picture',
+  not_a_pdf: 'Must be a whole PDF',
+  file_too_large: 'Must be at most {max} MB',
+  too_many_pixels: 'Must be at most {max} megapixels',
   undeliverable: 'The mail server refused this address',
   wrong_code: 'The code is wrong or has expired',
   not_a_state: 'Must be one or more of: scheduled, in_progress, completed, missed, cancelled',
@@ -43,6 +47,12 @@ const WORDS = {
   not_staff: 'A client contact cannot be in a team',
   not_for_role: 'Does not apply to this role',
   other_client: 'Belongs to another client',
+  too_many_cells: 'This row has more cells than the header. Put quotation marks around any cell with a separator in it',
+  repeats_row: 'Row {row} already has a site of this name for this client',
+  ambiguous_site: 'This client has several sites of this name, and none at this address',
+  no_position: 'Add its latitude and longitude, since this server does not look up addresses',
+  no_such_address: 'No place matches it. Correct it, or add its latitude and longitude',
+  not_looked_up: 'It could not be looked up just now. Import the file again, or add its latitude and longitude',
   beyond_limit: 'Must stay within the teams that you manage',
 };
 

@@ -1,10 +1,11 @@
 import { mkdir, open, opendir, readFile, rm } from 'node:fs/promises';
 import { join, relative, sep } from 'node:path';
 import { durableFolder } from './durableFolder.js';
+import { scratchFolder } from './scratch.js';
 
 export function diskMedia({ dataDir }) {
   const root = join(dataDir, 'media');
-  const folder = durableFolder(root, join(dataDir, 'incoming'));
+  const folder = durableFolder(root, scratchFolder({ dataDir }));
   return {
     put: folder.write,
     read: (key) => readFile(join(root, key)),

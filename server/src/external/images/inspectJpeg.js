@@ -1,0 +1,45 @@
+import { availableParallelism } from 'node:os';
+import { Piscina } from 'piscina';
+import { sharp, whenFree } from './sharp.js';
+
+export const MOST_MEGAPIXELS = 52;
+// A progressive JPEG cannot be decoded row by row, so it takes far more memory.
+export const MOST_PROGRESSIVE_MEGAPIXELS = 16;
+
+const workers = new Piscina({
+  filename: new URL('./checkWorker.js', import.meta.url).href,
+  minThreads: 0,
+  maxThreads: Math.min(3, availableParallelism()),
+  idleTimeout: 30_000,
+});
+
+const isJpeg = (bytes) => bytes[0] === 0xff && bytes[1] === 0xd8 && bytes[2] === 0xff;
+
+const readHeader = (bytes) =>
+  sharp(bytes, { limitInputPixels: false, failOn: 'none' })
+    .metadata()
+    .catch(() => null);
+
+const decodesCleanly = (bytes) =>
+  whenFree(() => sharp(bytes, { failOn: 'warning' }).resize(8, 8, { fit: 'fill' }).raw().toBuffer()).then(
+    () => true,
+    () => false,
+  );
+
+async function measure(bytes, provenWhole) {
+  const header = isJpeg(bytes) && (await readHeader(bytes));
+  if (!header) return { fault: 'not_a_jpeg' };
+  const max = header.isProgressive ? MOST_PROGRESSIVE_MEGAPIXELS : MOST_MEGAPIXELS;
+  if (header.width * header.height > max * 1e6) return { fault: 'too_many_pixels', max };
+  return provenWhole || (await decodesCleanly(bytes)) ? header.autoOrient : { fault: 'not_a_jpeg' };
+}
+
+/**
+ * Hashes a file and proves it a whole JPEG, off the main thread. Gives `{bytes, sha256}` with the upright `width`
+ * and `height`, or with a `fault`. The buffer must be the only one on its memory: it is lent, and comes back as `bytes`.
+ */
+export async function inspectJpeg({ buffer: lent }) {
+  const { buffer, sha256, whole } = await workers.run(lent, { transferList: [lent] });
+  const bytes = Buffer.from(buffer);
+  return { bytes, sha256, ...(await measure(bytes, whole)) };
+}

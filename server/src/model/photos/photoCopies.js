@@ -1,0 +1,33 @@
+import { PHOTO_EDGE, PHOTO_QUALITY, THUMBNAIL_EDGE, THUMBNAIL_QUALITY, fitWithin } from '@proof/domain/photo/photoSize';
+import { stampLayout } from '@proof/domain/stamp/stampLayout';
+import { drawCopy } from '../../external/images/drawCopy.js';
+
+const KINDS = {
+  thumbnail: { edge: THUMBNAIL_EDGE, quality: THUMBNAIL_QUALITY },
+  print: { edge: 2 * THUMBNAIL_EDGE, quality: THUMBNAIL_QUALITY },
+  display: { edge: PHOTO_EDGE, quality: PHOTO_QUALITY },
+};
+
+async function makeCopy({ media, log }, key, { kind, photo, site, language }) {
+  const { edge, quality } = KINDS[kind];
+  const size = fitWithin(photo, edge);
+  const stamp = photo.stamped ? null : stampLayout({ photo, site, language, ...size });
+  const copy = await drawCopy(() => media.read(photo.storagePath), { ...size, quality, stamp });
+  // A full disk is no reason to withhold a copy that can be made again.
+  await media.put(key, copy).catch((error) => log.warn({ err: error, key }, 'A copy of a photo could not be kept'));
+  return copy;
+}
+
+/**
+ * An upright, stamped copy of a photo: its `thumbnail`, a `print` for reports with few photos, or a `display` for
+ * the full screen. Each is made when first asked for, so that uploads never wait for one.
+ */
+export function photoCopy(deps, request) {
+  const { kind, photo } = request;
+  if (kind === 'display' && photo.stamped) return deps.media.read(photo.storagePath);
+  const key = photo.storagePath.replace(/^photos\//, 'copies/').replace(/\.jpg$/, `-${kind}.jpg`);
+  return deps.media.read(key).catch((error) => {
+    if (error.code !== 'ENOENT') throw error;
+    return makeCopy(deps, key, request);
+  });
+}

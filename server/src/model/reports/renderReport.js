@@ -1,0 +1,55 @@
+import { THUMBNAIL_EDGE, THUMBNAIL_QUALITY, fitWithin } from '@proof/domain/photo/photoSize';
+import { showsLargePhotos } from '@proof/domain/report/photoRows';
+import { reportFooterHtml, reportHtml } from '@proof/domain/report/reportHtml';
+import { reportWords } from '@proof/domain/report/reportWords';
+import { drawCopy } from '../../external/images/drawCopy.js';
+import { photoCopy } from '../photos/photoCopies.js';
+
+const MOST_PICTURE_BYTES = 1_700_000;
+const SMALLEST_EDGE = 160;
+
+const weightOf = (pictures) => pictures.reduce((sum, { data }) => sum + data.length, 0);
+
+/** Many photos of gravel or leaves would make a heavy email, so they are shrunk until they fit. */
+async function lighten(pictures, edge) {
+  let lighter = pictures;
+  while (weightOf(lighter) > MOST_PICTURE_BYTES && edge > SMALLEST_EDGE) {
+    edge = Math.max(SMALLEST_EDGE, edge * 0.95 * Math.sqrt(MOST_PICTURE_BYTES / weightOf(lighter)));
+    lighter = await Promise.all(
+      pictures.map(async ({ photo, data }) => ({
+        photo,
+        data: await drawCopy(() => data, { ...fitWithin(photo, edge), quality: THUMBNAIL_QUALITY }),
+      })),
+    );
+  }
+  return lighter;
+}
+
+async function picturesOf(deps, { visit, company, report }) {
+  const [kind, edge] = showsLargePhotos(report) ? ['print', 2 * THUMBNAIL_EDGE] : ['thumbnail', THUMBNAIL_EDGE];
+  const pictures = await Promise.all(
+    visit.photos
+      .filter(({ id }) => report.photoIds.includes(id))
+      .map(async (photo) => ({
+        photo,
+        data: await photoCopy(deps, { kind, photo, site: visit.site, language: company.language }),
+      })),
+  );
+  return (await lighten(pictures, edge)).map(({ photo, data }) => ({ src: photo.id, data }));
+}
+
+/** The server's own PDF of a report. */
+export async function renderReport(deps, { visit, company, report }) {
+  deps.renderer.prepare();
+  const logos = company.logoKey ? [{ src: 'logo', data: await deps.media.read(company.logoKey) }] : [];
+  const pictures = await picturesOf(deps, { visit, company, report });
+  const sources = { logo: logos[0]?.src, photos: Object.fromEntries(pictures.map(({ src }) => [src, src])) };
+  return deps.renderer.render({
+    html: reportHtml(report, sources),
+    footer: reportFooterHtml(report),
+    images: [...logos, ...pictures],
+    page: report.page,
+    language: company.language,
+    metadata: { title: `${reportWords(company.language).title}: ${visit.site.name}`, authors: [company.name] },
+  });
+}
