@@ -1,5 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { unpackLockfile } from './packedLockfile.js';
 import { ROOT, run } from './run.js';
 
 function packagesOf(lockfile) {
@@ -9,6 +10,7 @@ function packagesOf(lockfile) {
 
 /** Installs the dependencies unless they already match the lockfile. Imports nothing that needs installing. */
 export async function ensureInstalled() {
+  unpackLockfile();
   const installed = packagesOf('node_modules/.package-lock.json');
   const wanted = Object.entries(packagesOf('package-lock.json')).filter(([name, entry]) => name && !entry.optional);
   if (wanted.length > 0 && wanted.every(([name, { version }]) => installed[name]?.version === version)) return;

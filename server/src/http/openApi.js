@@ -51,7 +51,7 @@ const REFUSAL = {
   }),
 };
 
-function operation({ url, access, body, query }) {
+function operation({ url, summary, access, body, query }) {
   const inPath = [...url.matchAll(/:(\w+)/g)].map(([, name]) => ({
     name,
     in: 'path',
@@ -65,6 +65,7 @@ function operation({ url, access, body, query }) {
     schema: jsonSchema(field),
   }));
   return {
+    summary,
     tags: [url.split('/')[1]],
     security: access === 'public' ? [] : [{ token: [] }],
     parameters: [...inPath, ...inQuery],

@@ -9,13 +9,16 @@ export async function serveWebApp(app, { webDir }) {
   await app.register(fastifyStatic, { serve: false, preCompressed: true, cacheControl: false, dotfiles: 'ignore' });
 
   app.get('/', (_request, reply) => reply.redirect('/app/'));
-  // The service worker's scope is /app/, so it could not start /app offline.
   app.get('/app', (_request, reply) => reply.redirect('/app/'));
   app.get('/app/*', { config: { webApp: true } }, (request, reply) => {
     const file = BUILT_FILE.test(request.params['*']) ? request.params['*'] : 'index.html';
-    return reply
-      .header('cache-control', NAMED_BY_CONTENT.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache')
-      .header('vary', 'accept-encoding')
-      .sendFile(file, webDir);
+    return (
+      reply
+        .header('cache-control', NAMED_BY_CONTENT.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache')
+        // Lets the service worker answer for the bare address too, when there is no network.
+        .header('service-worker-allowed', '/')
+        .header('vary', 'accept-encoding')
+        .sendFile(file, webDir)
+    );
   });
 }
