@@ -1,0 +1,103 @@
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import App from '../../App';
+import { fakePicker } from '../fakes/@react-native-community/datetimepicker';
+
+const PRESSABLE = ['button', 'link', 'tab', 'checkbox', 'radio', 'switch', 'togglebutton', 'combobox'];
+
+const isControl = ({ type, props }) =>
+  typeof type === 'string' && PRESSABLE.includes(props.role ?? props.accessibilityRole);
+const isDisabled = ({ props }) => props['aria-disabled'] ?? props.accessibilityState?.disabled;
+const controlAround = (element) => element && (isControl(element) ? element : controlAround(element.parent));
+
+/** The control with this accessible name, or else with this text in it. A dialog comes after what it covers. */
+export function control(name) {
+  const matches = [screen.queryAllByLabelText(name), screen.queryAllByText(name)];
+  const controls = new Set(matches.flat().map(controlAround));
+  const found = screen.root.findAll((element) => controls.has(element)).at(-1);
+  if (!found) throw new Error(`No control is named ${name}. On screen: ${screenText()}`);
+  return found;
+}
+
+/** All the text in view. */
+export const screenText = () =>
+  screen
+    .queryAllByText(/\S/)
+    .map(({ children }) => children.filter((child) => typeof child === 'string').join(''))
+    .join(' | ');
+
+// Searching a whole app is slow, so the polls leave it time to work in between.
+export const until = (check) => waitFor(check, { interval: 100 });
+
+export async function press(name) {
+  const enabled = await until(() => {
+    const found = control(name);
+    if (isDisabled(found)) throw new Error(`${name} is disabled`);
+    return found;
+  });
+  await fireEvent.press(enabled, { nativeEvent: {}, preventDefault() {}, stopPropagation() {} });
+}
+
+export async function fill(label, text) {
+  const input = await until(() => {
+    const found = screen.queryAllByLabelText(label).findLast(({ type }) => type === 'TextInput');
+    if (!found) throw new Error(`No field is labelled ${label}. On screen: ${screenText()}`);
+    return found;
+  });
+  fireEvent.changeText(input, text);
+}
+
+export const see = (text) =>
+  until(() => {
+    const [found] = screen.queryAllByText(text);
+    if (!found) throw new Error(`${text} is not shown. On screen: ${screenText()}`);
+    return found;
+  });
+
+export const gone = (text) =>
+  until(() => {
+    if (screen.queryAllByText(text).length > 0) throw new Error(`${text} is still shown`);
+  });
+
+export async function goTo(drawerLabel) {
+  await press('Open menu');
+  await press(drawerLabel);
+}
+
+/** Picks options of a select field or a filter. An array is for a field that takes several. */
+export async function choose(label, options) {
+  await press(new RegExp(`^${label}(: .*)?$`));
+  for (const option of [options].flat()) await press(option);
+  if (Array.isArray(options)) await press('Done');
+}
+
+/** Sets a date field (`2027-01-06`) or a time field (`08:00`) through the system's picker. */
+export async function pick(label, value) {
+  await press(new RegExp(`^${label}(: .*)?$`));
+  await until(() => expect(fakePicker.isOpen()).toBe(true));
+  act(() => fakePicker.choose(new Date(value.includes(':') ? `2001-01-15T${value}:00` : `${value}T12:00:00`)));
+  if (Platform.OS === 'ios') await press('Done');
+}
+
+export async function signIn(server, email) {
+  await fill('Server address', server.url);
+  await fill('Email', email);
+  await press('Send code');
+  await until(() => screen.getAllByLabelText('Code'));
+  await fill('Code', await server.codeFor(email));
+  await until(() => {
+    if (screen.queryAllByLabelText('Code').length > 0) throw new Error(`Not signed in. On screen: ${screenText()}`);
+  });
+}
+
+/** Starts the whole app, and signs `person` in if one is given. */
+export async function openApp(server, person) {
+  render(<App />);
+  if (person) await signIn(server, person.email);
+}
+
+/** Closes the app and starts it again on the same storage. */
+export async function reopenApp() {
+  await screen.unmountAsync();
+  render(<App />);
+}
