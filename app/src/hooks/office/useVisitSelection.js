@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { visitsApi } from '../../services/api/visits';
+import { useToast } from '../useToast';
+
+const NOTHING = { list: null, ids: null };
+
+/** The visits picked from a list. `ids` is null until picking starts, and again once the list's filters change. */
+export function useVisitSelection(filters) {
+  const { showError } = useToast();
+  const [picked, setPicked] = useState(NOTHING);
+  const list = JSON.stringify(filters);
+  // Nobody should change a visit that is no longer in front of them.
+  if (picked.list !== null && picked.list !== list) setPicked(NOTHING);
+  const update = (change) => setPicked(({ ids }) => ({ list, ids: change(ids ?? []) }));
+
+  // The day may run on into pages that have not been loaded.
+  const addDay = (date) =>
+    visitsApi
+      .all({ ...filters, from: date, to: date, state: 'scheduled' })
+      .then((visits) => update((ids) => [...new Set([...ids, ...visits.map(({ id }) => id)])]), showError);
+
+  return {
+    ids: picked.ids,
+    addDay,
+    start: () => update((ids) => ids),
+    toggle: (id) => update((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id])),
+    stop: () => setPicked(NOTHING),
+  };
+}

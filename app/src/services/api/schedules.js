@@ -1,0 +1,3 @@
+import { collection } from './collection';
+
+export const schedulesApi = collection('/schedules');
