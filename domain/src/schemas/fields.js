@@ -60,10 +60,16 @@ function isDate(value) {
 
 const isInstant = (value) => isDate(INSTANT.exec(value)?.[1] ?? '') && !Number.isNaN(Date.parse(value));
 
+// Asking Intl is slow, and an import asks for every row.
+const zonesSeen = new Map();
+
 function knownZone(name) {
   if (!/^[a-z][\w/+-]{0,60}$/i.test(name)) return null;
+  const key = name.toLowerCase();
   try {
-    return new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
+    if (!zonesSeen.has(key))
+      zonesSeen.set(key, new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone);
+    return zonesSeen.get(key);
   } catch {
     return null;
   }

@@ -1,7 +1,7 @@
 import { inBatches } from '../db/batches.js';
 import { refusal } from '../errors.js';
 
-const notFound = (field) => refusal('not_found', field && { problems: { [field]: { code: 'not_found' } } });
+export const notFound = (field) => refusal('not_found', field && { problems: { [field]: { code: 'not_found' } } });
 
 /** The row with this id among those that a select allows, or 404. `field` names where a body held the id. */
 export async function findIn(select, id, field) {

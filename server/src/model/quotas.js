@@ -41,10 +41,19 @@ export async function spendQuota({ clock }, trx, quota, subject, code = 'rate_li
   if (!allowed) throw refusal(code, { retryAfterS });
 }
 
-export async function resetQuotas(trx, quotas, subject) {
-  const names = quotas.map((quota) => `${quota} ${subject}`);
-  await trx.deleteFrom('quotas').where('name', 'in', names).execute();
-}
+const setSpent = (trx, quotas, subject, spent) =>
+  trx
+    .updateTable('quotas')
+    .set({ spent })
+    .where(
+      'name',
+      'in',
+      quotas.map((quota) => `${quota} ${subject}`),
+    )
+    .execute();
+
+export const resetQuotas = (trx, quotas, subject) => setSpent(trx, quotas, subject, 0);
+export const refundQuotas = (trx, quotas, subject) => setSpent(trx, quotas, subject, sql`spent - 1`);
 
 /** Counts a report's recipients against the company's daily allowance, which grows with the company's age. */
 export async function spendMailQuota({ clock }, trx, companyId, recipientCount) {

@@ -1,4 +1,5 @@
 import { companyChoice, ownProfile, signInStart, signInVerify } from '@proof/domain/schemas/accounts';
+import { networkAddress } from '../http/networkAddress.js';
 import { deleteAccount, describeAccount } from '../model/accounts/account.js';
 import { signOut, switchCompany } from '../model/accounts/sessions.js';
 import { finishSignIn, startSignIn } from '../model/accounts/signIn.js';
@@ -11,7 +12,7 @@ export const routes = [
     summary: 'Mail a sign-in code',
     access: 'public',
     body: signInStart,
-    handler: ({ deps, body, request }) => startSignIn(deps, body, request.ip),
+    handler: ({ deps, body, request }) => startSignIn(deps, body, networkAddress(request)),
   },
   {
     method: 'POST',
@@ -19,7 +20,7 @@ export const routes = [
     summary: 'Exchange a sign-in code for a token',
     access: 'public',
     body: signInVerify,
-    handler: ({ deps, body, request }) => finishSignIn(deps, body, request.ip),
+    handler: ({ deps, body, request }) => finishSignIn(deps, body, networkAddress(request)),
   },
   {
     method: 'POST',

@@ -1,4 +1,5 @@
 import { companyChanges, newCompany } from '@proof/domain/schemas/company';
+import { networkAddress } from '../http/networkAddress.js';
 import { readOneFile } from '../http/readOneFile.js';
 import { changeCompany, createCompany, presentCompany } from '../model/companies/company.js';
 import { readLogo, setLogo } from '../model/companies/logo.js';
@@ -13,7 +14,7 @@ export const routes = [
     access: 'signedIn',
     body: newCompany,
     status: 201,
-    handler: ({ deps, actor, body, request }) => createCompany(deps, actor, body, request.ip),
+    handler: ({ deps, actor, body, request }) => createCompany(deps, actor, body, networkAddress(request)),
   },
   {
     method: 'GET',

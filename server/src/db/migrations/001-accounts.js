@@ -16,6 +16,7 @@ export async function up({ schema }) {
     .addColumn('logoKey', 'text')
     .addColumn('seq', 'integer', zeroAtFirst)
     .addColumn('setupSeq', 'integer', zeroAtFirst)
+    .addColumn('restoredAt', 'text')
     .addColumn('createdAt', 'text', required)
     .execute();
 

@@ -4,7 +4,7 @@ import { hashOfSecret, newToken } from '../../access/tokens.js';
 import { invalid, refusal } from '../../errors.js';
 import { refusalsOf } from '../../external/mail/failures.js';
 import { signInEmail } from '../emails/accountEmails.js';
-import { resetQuotas, spendQuota } from '../quotas.js';
+import { refundQuotas, resetQuotas, spendQuota } from '../quotas.js';
 import { languageOf } from './memberships.js';
 import { openSession, usualUserId } from './sessions.js';
 
@@ -24,23 +24,36 @@ async function mailCode({ mailer, log }, email, message) {
   }
 }
 
+function storeCode(trx, email, code, now) {
+  const salt = newToken();
+  const expiresAt = new Date(millis(now) + CODE_LIFE).toISOString();
+  const stored = { salt, codeHash: hashOfSecret(salt + code), tries: 0, expiresAt };
+  return trx
+    .insertInto('signInCodes')
+    .values({ email, ...stored })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet(stored))
+    .execute();
+}
+
 /** Mails a new code, which replaces any earlier one. */
 export async function startSignIn(deps, { email, language }, address) {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const salt = newToken();
-  const expiresAt = new Date(millis(deps.clock.now()) + CODE_LIFE).toISOString();
-  const stored = { salt, codeHash: hashOfSecret(salt + code), tries: 0, expiresAt };
-
+  const message = signInEmail(language ?? (await languageOf(deps.db.read, email)), code);
   await deps.db.write(async (trx) => {
     await spendQuota(deps, trx, 'codesByAddress', address);
     for (const quota of UNUSED_CODE_QUOTAS) await spendQuota(deps, trx, quota, email);
-    await trx
-      .insertInto('signInCodes')
-      .values({ email, ...stored })
-      .onConflict((conflict) => conflict.column('email').doUpdateSet(stored))
-      .execute();
+    await storeCode(trx, email, code, deps.clock.now());
   });
-  await mailCode(deps, email, signInEmail(language ?? (await languageOf(deps.db.read, email)), code));
+  try {
+    await mailCode(deps, email, message);
+  } catch (error) {
+    // Asking again during an outage must not lock anyone out. A code that was guessed at stays counted.
+    await deps.db.write(async (trx) => {
+      const unused = trx.deleteFrom('signInCodes').where((eb) => eb.and({ email, tries: 0 }));
+      if (await unused.returning('email').executeTakeFirst()) await refundQuotas(trx, UNUSED_CODE_QUOTAS, email);
+    });
+    throw error;
+  }
   deps.onSignInCode?.(email, code);
   return { sent: true };
 }

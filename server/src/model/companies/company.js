@@ -15,9 +15,10 @@ const DEFAULTS = { brandColor: '#003F75', defaultRadiusM: RADIUS_M.initial, lang
 const settingColumns = ({ crewSeeAllSites, ...settings }) =>
   crewSeeAllSites === undefined ? settings : { ...settings, crewSeeAllSites: Number(crewSeeAllSites) };
 
-export function presentCompany({ clock, mailer, geocoder }, { isOffice }, { logoKey, setupSeq, ...company }) {
+export function presentCompany({ clock, mailer, geocoder }, { isOffice }, company) {
+  const { logoKey, setupSeq, restoredAt: _restoredAt, ...settings } = company;
   return {
-    ...company,
+    ...settings,
     logoUrl: logoKey && `/${logoKey}`,
     offsets: offsetsOf(company.timeZone, clock.now()),
     setupVersion: setupSeq,

@@ -4,7 +4,7 @@ import { fromJson } from '../../db/json.js';
 import { refusal } from '../../errors.js';
 import { actAs } from '../accounts/sessions.js';
 import { insertRow, named, newRecord, updateRow, writeSetup } from '../setupRecords.js';
-import { setTeams, TEAMS_OF_USER } from '../teams/links.js';
+import { setTeamsOfUser } from '../teams/links.js';
 import { grantColumns, grantOf } from './grantColumns.js';
 import { userByEmail } from './invites.js';
 import { presentUser } from './readUsers.js';
@@ -22,7 +22,7 @@ async function join(deps, trx, seq, invite, name, former) {
         email: invite.email,
         ...columns,
       });
-  await setTeams(deps, trx, seq, TEAMS_OF_USER, user.id, fromJson(invite.teamIds));
+  await setTeamsOfUser(deps, trx, seq, user.id, fromJson(invite.teamIds));
   await updateRow(trx, 'invites', invite, { status: 'accepted', mailDueAt: null });
   return user;
 }

@@ -3,7 +3,7 @@ import { findIn } from '../../access/lookup.js';
 import { visibleUsers } from '../../access/setup.js';
 import { refusal } from '../../errors.js';
 import { named, updateRow, writeSetup } from '../setupRecords.js';
-import { linksOf, setTeams, TEAMS_OF_USER } from '../teams/links.js';
+import { linksOf, setTeamsOfUser, TEAMS_OF_USER } from '../teams/links.js';
 import { afterUserChange } from '../visits/followSetup.js';
 import { grantColumns, grantOf } from './grantColumns.js';
 import { presentUser } from './readUsers.js';
@@ -50,7 +50,7 @@ export const changeUser = (deps, actor, id, changes) =>
     if (stepsDown && !(await hasOtherActiveUser(trx, before, ['owner']))) throw refusal('last_owner');
 
     const after = await saveUser(deps, trx, seq, before, columns);
-    await setTeams(deps, trx, seq, TEAMS_OF_USER, id, grant.teamIds);
+    await setTeamsOfUser(deps, trx, seq, id, grant.teamIds);
     // An invite sent while they were away must not let them back in after a later deactivation.
     if (after.active !== before.active)
       await revokeInvitesWhere(trx, { companyId: after.companyId, email: after.email });

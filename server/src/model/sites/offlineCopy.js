@@ -11,7 +11,8 @@ const NO_VISITS = new Set();
 async function scopeOf({ db, clock }, actor) {
   const assigned = actor.company.crewSeeAllSites ? [] : [...(await loadAssignedSiteIds(db.read, actor))].sort();
   // The offsets of time zones reach over a year ahead, so a fresh copy each year keeps them true.
-  return hash('sha256', [actor.scopeKey, clock.now().getUTCFullYear(), assigned].join()).slice(0, 16);
+  const year = clock.now().getUTCFullYear();
+  return hash('sha256', [actor.scopeKey, actor.company.restoredAt, year, assigned].join()).slice(0, 16);
 }
 
 // The ids of sites that were never in the copy are not the actor's to know.

@@ -4,7 +4,7 @@ import { ACCESS_RULES } from '../../access/rules.js';
 import { visibleClients, visibleSites, visibleTeams } from '../../access/setup.js';
 import { refusal } from '../../errors.js';
 import { insertRow, updateRow, writeSetup } from '../setupRecords.js';
-import { linksOf, setLinks, setTeams, TEAMS_OF_SITE } from '../teams/links.js';
+import { linksOf, setLinks, TEAMS_OF_SITE } from '../teams/links.js';
 import { afterSiteChange, afterSiteDelete } from '../visits/followSetup.js';
 import { presentSite } from './readSites.js';
 import { newSiteRow, siteColumns } from './siteRow.js';
@@ -70,7 +70,7 @@ export const changeSite = (deps, actor, id, { teamIds, ...changes }) =>
     const after = await saveSite(deps, trx, seq, before, changes);
     if (teamIds) {
       const wanted = await checkedTeamIds(trx, actor, teamIds, await linksOf(trx, TEAMS_OF_SITE, id));
-      await setTeams(deps, trx, seq, TEAMS_OF_SITE, id, wanted);
+      await setLinks(trx, TEAMS_OF_SITE, id, wanted);
     }
     return presentSite(deps, trx, actor, after);
   });

@@ -42,7 +42,8 @@ export async function setLinks(trx, link, id, wantedIds) {
   return [...gone, ...added];
 }
 
-/** Sets the teams of a person or a site, and lets the visits of each team that changed follow. */
-export async function setTeams(deps, trx, seq, link, id, teamIds) {
-  for (const teamId of await setLinks(trx, link, id, teamIds)) await afterTeamChange(deps, trx, seq, { teamId });
+/** Sets the teams of a person, and lets the visits of each team that changed follow. */
+export async function setTeamsOfUser(deps, trx, seq, userId, teamIds) {
+  for (const teamId of await setLinks(trx, TEAMS_OF_USER, userId, teamIds))
+    await afterTeamChange(deps, trx, seq, { teamId });
 }

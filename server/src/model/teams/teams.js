@@ -55,7 +55,7 @@ export const changeTeam = (deps, actor, id, changes) =>
   writeSetup(deps, actor.companyId, async (trx, seq) => {
     const team = await updateRow(trx, 'teams', await findIn(visibleTeams(trx, actor), id), named(changes.name));
     await link(trx, actor, id, changes);
-    if (changes.memberIds || changes.siteIds) await afterTeamChange(deps, trx, seq, { teamId: id });
+    if (changes.memberIds) await afterTeamChange(deps, trx, seq, { teamId: id });
     return presentTeam(trx, team);
   });
 
