@@ -1,4 +1,4 @@
-import { siteHere } from '@proof/domain/schemas/site';
+import { anyNewSite } from '@proof/domain/schemas/site';
 import { validate } from '@proof/domain/schemas/validate';
 import { itemPhotoIds } from '@proof/domain/visit/checkOutGate';
 import { quickVisit } from '@proof/domain/visit/newVisit';
@@ -51,7 +51,7 @@ export function visitActions({ recorder, queue, copies, setup, view, user, compa
     }),
 
     addSiteHere: inTurn(async ({ name, lat, lng }) => {
-      const { value: site, problems } = validate(siteHere, { id: newId(), name, lat, lng });
+      const { value: site, problems } = validate(anyNewSite, { id: newId(), name, lat, lng });
       if (problems) throw new WorkRefusal('invalid', { problems });
       await queue.add({ id: site.id, kind: 'site', siteName: site.name, payload: site }, clock.now());
       return { ...site, address: '' };
