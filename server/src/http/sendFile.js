@@ -1,8 +1,5 @@
-/** Answers with a stored file that a browser may show or save, but never run as a page. */
+/** Answers with a stored file that a browser may show in a picture or save, but never opens as a page. */
 export function sendFile(reply, { type, fileName, content }) {
-  reply.type(type).headers({
-    'content-disposition': `attachment; filename="${fileName}"`,
-    'content-security-policy': "default-src 'none'; sandbox",
-  });
+  reply.type(type).header('content-disposition', `attachment; filename="${fileName}"`);
   return content;
 }

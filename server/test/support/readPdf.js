@@ -1,0 +1,11 @@
+import { extractImages, extractText, getDocumentProxy } from 'unpdf';
+
+/** A PDF's `text` on one line, its `pageCount`, and its `images` as `{width, height, channels, data}` in order. */
+export async function readPdf(bytes) {
+  const pdf = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0 });
+  const { totalPages, text } = await extractText(pdf);
+  const images = [];
+  for (let page = 1; page <= totalPages; page += 1) images.push(...(await extractImages(pdf, page)));
+  await pdf.loadingTask.destroy();
+  return { text: text.join(' ').replace(/\s+/g, ' '), pageCount: totalPages, images };
+}
