@@ -2,17 +2,20 @@ import { loadFolder } from '../loadFolder.js';
 
 export const loadJobs = () => loadFolder(new URL('./', import.meta.url), 'job');
 
-/** Runs jobs on their periods and when woken. A job never overlaps itself; woken while running, it runs again. */
+/**
+ * Runs jobs on their periods and when woken. A job never overlaps itself; woken while running, it runs again.
+ * Each run gets a signal that fires at shutdown.
+ */
 export function jobRunner(jobs, deps) {
   const slots = new Map(jobs.map((job) => [job.name, { job, running: null, wanted: false }]));
   const timers = [];
-  let stopped = false;
+  const stopping = new AbortController();
 
   async function runWhileWanted(slot) {
-    while (slot.wanted && !stopped) {
+    while (slot.wanted && !stopping.signal.aborted) {
       slot.wanted = false;
       try {
-        await slot.job.run(deps);
+        await slot.job.run(deps, stopping.signal);
       } catch (error) {
         deps.log.error({ err: error, job: slot.job.name }, 'A job failed, and will run again');
       }
@@ -44,7 +47,7 @@ export function jobRunner(jobs, deps) {
       await idle();
     },
     async stop() {
-      stopped = true;
+      stopping.abort();
       timers.forEach(clearInterval);
       await idle();
     },

@@ -1,10 +1,11 @@
 import { companyChanges, newCompany } from '@proof/domain/schemas/company';
+import { record } from '@proof/domain/schemas/fields';
 import { networkAddress } from '../http/networkAddress.js';
-import { readOneFile } from '../http/readOneFile.js';
+import { withUpload } from '../http/withUpload.js';
 import { changeCompany, createCompany, presentCompany } from '../model/companies/company.js';
 import { readLogo, setLogo } from '../model/companies/logo.js';
 
-const MOST_LOGO_BYTES = 10 * 1024 * 1024;
+const LOGO_UPLOAD = { schema: record({}), mostBytes: 10 * 1024 * 1024 };
 
 export const routes = [
   {
@@ -36,7 +37,9 @@ export const routes = [
     url: '/company/logo',
     summary: 'Set the logo from the multipart field "file"',
     access: 'wholeCompany',
-    handler: async ({ deps, actor, request }) => setLogo(deps, actor, await readOneFile(request, MOST_LOGO_BYTES)),
+    form: LOGO_UPLOAD.schema,
+    handler: ({ deps, actor, request }) =>
+      withUpload({ request, deps }, LOGO_UPLOAD, (_, bytes) => setLogo(deps, actor, bytes)),
   },
   {
     method: 'DELETE',

@@ -6,6 +6,7 @@ import { actAs } from '../accounts/sessions.js';
 import { spendQuota } from '../quotas.js';
 import { insertRow, newRecord, updateRow, writeSetup } from '../setupRecords.js';
 import { afterCompanyChange } from '../visits/followSetup.js';
+import { logoUrlOf } from './logoUrl.js';
 import { offsetsOf } from './offsets.js';
 
 export { loadCompany };
@@ -16,10 +17,10 @@ const settingColumns = ({ crewSeeAllSites, ...settings }) =>
   crewSeeAllSites === undefined ? settings : { ...settings, crewSeeAllSites: Number(crewSeeAllSites) };
 
 export function presentCompany({ clock, mailer, geocoder }, { isOffice }, company) {
-  const { logoKey, setupSeq, restoredAt: _restoredAt, ...settings } = company;
+  const { logoKey: _logoKey, setupSeq, restoredAt: _restoredAt, ...settings } = company;
   return {
     ...settings,
-    logoUrl: logoKey && `/${logoKey}`,
+    logoUrl: logoUrlOf(company),
     offsets: offsetsOf(company.timeZone, clock.now()),
     setupVersion: setupSeq,
     geocoding: geocoder !== null,
@@ -30,11 +31,12 @@ export function presentCompany({ clock, mailer, geocoder }, { isOffice }, compan
 export async function createCompany(deps, actor, { id = randomUUID(), ownerName, ...settings }, address) {
   const now = deps.clock.now();
   const company = await deps.db.write(async (trx) => {
+    // First, since it also makes a repeat that arrives at the same moment wait its turn.
+    await spendQuota(deps, trx, 'companiesByAddress', address);
+    await spendQuota(deps, trx, 'companiesByEmail', actor.email);
     const owners = trx.selectFrom('users').where((eb) => eb.and({ email: actor.email, role: 'owner', active: 1 }));
     const owned = trx.selectFrom('companies').where('id', 'in', owners.select('companyId'));
     if (!(await madeEarlier(trx, 'companies', owned, id))) {
-      await spendQuota(deps, trx, 'companiesByAddress', address);
-      await spendQuota(deps, trx, 'companiesByEmail', actor.email);
       await insertRow(trx, 'companies', { id, ...DEFAULTS, ...settingColumns(settings), createdAt: now.toISOString() });
       const owner = { ...newRecord(deps, id, { name: ownerName }), email: actor.email, role: 'owner', active: 1 };
       await insertRow(trx, 'users', owner);

@@ -28,7 +28,7 @@ async function mailInvite({ db, mailer, config, log }, invite) {
   return true;
 }
 
-export async function mailDueInvites(deps) {
+export async function mailDueInvites(deps, stopping) {
   const due = await deps.db.read
     .selectFrom('invites')
     .select(['id', 'mailDueAt'])
@@ -36,6 +36,7 @@ export async function mailDueInvites(deps) {
     .orderBy('mailDueAt')
     .execute();
   for (const candidate of due) {
+    if (stopping.aborted) return;
     const invite = await claim(deps, candidate);
     // With the mail server away, the rest wait for the next run and do not each sit out a timeout.
     if (invite && !(await mailInvite(deps, invite))) return;

@@ -62,8 +62,8 @@ export async function saveSite(deps, trx, seq, before, changes) {
   return after;
 }
 
-export const changeSite = (deps, actor, id, { teamIds, ...changes }) =>
-  writeSetup(deps, actor.companyId, async (trx, seq) => {
+export async function changeSite(deps, actor, id, { teamIds, ...changes }) {
+  const site = await writeSetup(deps, actor.companyId, async (trx, seq) => {
     const before = await findIn(visibleSites(trx, actor), id);
     if (changes.clientId) await findIn(visibleClients(trx, actor), changes.clientId, 'clientId');
     if (changes.radiusM === null) changes.radiusM = actor.company.defaultRadiusM;
@@ -74,6 +74,10 @@ export const changeSite = (deps, actor, id, { teamIds, ...changes }) =>
     }
     return presentSite(deps, trx, actor, after);
   });
+  // A site's first client lets the reports of its visits go out.
+  if (changes.clientId) deps.wake('reports');
+  return site;
+}
 
 export const deleteSite = (deps, actor, id) =>
   writeSetup(deps, actor.companyId, async (trx, seq) => {

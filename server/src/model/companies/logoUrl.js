@@ -1,0 +1,2 @@
+/** Where a company's logo is served, or null. */
+export const logoUrlOf = ({ logoKey }) => logoKey && `/${logoKey}`;
