@@ -6,20 +6,14 @@ import { listsAny, oneOf } from '../db/conditions.js';
 import { openShelfOf } from '../db/visitShelves.js';
 
 const eb = expressionBuilder();
-const scopes = new WeakMap();
 
-function describeScope(actor) {
+/** A person's reach over visits as plain data, so that it can be stored. */
+export function scopeOf(actor) {
   const { companyId, userId } = actor;
   if (actor.wholeCompany) return { kind: 'company', companyId };
   if (actor.role === 'client') return { kind: 'client', companyId, clientId: actor.clientId, siteIds: actor.siteIds };
   if (!actor.isOffice) return { kind: 'crew', companyId, userId };
-  return { kind: 'teams', companyId, userId, teamIds: actor.managesTeamIds, siteIds: [...actor.teamSiteIds].sort() };
-}
-
-/** A person's reach over visits as plain data, so that it can be stored and compared with a later one. */
-export function scopeOf(actor) {
-  if (!scopes.has(actor)) scopes.set(actor, describeScope(actor));
-  return scopes.get(actor);
+  return { kind: 'teams', companyId, userId, teamIds: actor.managesTeamIds, siteIds: [...actor.teamSiteIds] };
 }
 
 const managedBy = ({ siteIds, teamIds }, table) =>

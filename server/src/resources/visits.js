@@ -1,6 +1,7 @@
 import { bulkChangeSchema, reopenSchema, visitQuerySchema, visitWriteSchema } from '@proof/domain/schemas/visit';
 import { viewOf } from '../access/visits.js';
 import { deviceTimeOf } from '../http/deviceTime.js';
+import { wakeReports } from '../model/reports/followVisit.js';
 import { visitsSince } from '../model/since/visitsSince.js';
 import { changeVisits } from '../model/visits/bulkChange.js';
 import { dismissHeldWork, releaseHeldWork } from '../model/visits/decideHeldWork.js';
@@ -11,9 +12,8 @@ import { catchUp } from '../model/visits/missed.js';
 import { putVisit } from '../model/visits/putVisit.js';
 import { reopenVisit } from '../model/visits/reopenVisit.js';
 
-// A change to a completed visit can start its report.
 function thenReports(deps, visit) {
-  if (visit.state === 'completed') deps.wake('reports');
+  wakeReports(deps, visit);
   return visit;
 }
 

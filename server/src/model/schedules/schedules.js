@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { scheduleSchema } from '@proof/domain/schemas/schedule';
 import { validate } from '@proof/domain/schemas/validate';
+import { madeEarlier } from '../../access/lookup.js';
 import { visibleSchedules } from '../../access/visits.js';
 import { listsAny } from '../../db/conditions.js';
 import { readPage } from '../../db/paging.js';
@@ -34,9 +35,9 @@ export async function listSchedules(deps, actor, { siteId, teamId, ...page }) {
 
 export const createSchedule = (deps, actor, { id = randomUUID(), ...given }) =>
   deps.db.writeCompany(actor.companyId, async (trx, seq) => {
-    const repeated = await rowIn(visibleSchedules(trx, actor), id);
-    if (repeated) return scheduleView(repeated);
-    if (await rowIn(trx.selectFrom('schedules'), id)) throw refusal('id_taken');
+    if (await madeEarlier(trx, 'schedules', visibleSchedules(trx, actor), id)) {
+      return scheduleView(await visibleRow(trx, actor, id));
+    }
     await checkPlan(trx, actor, given);
 
     const { companyId, userId } = actor;
@@ -74,4 +75,5 @@ export const deleteSchedule = (deps, actor, id) =>
     const row = await visibleRow(trx, actor, id);
     await trx.updateTable('schedules').set(endedNow(deps)).where('id', '=', id).execute();
     await withdrawFutureVisits(deps, trx, seq, row);
+    return scheduleView(row);
   });

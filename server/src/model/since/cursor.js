@@ -6,8 +6,12 @@ import { storedScope } from './scopeStore.js';
 
 const SHAPE = /^1\.([\w-]{22})\.([\w-]+)\.([\w-]{22})$/;
 
+// Change numbers start over from where a restored backup left them, so a restore ends every cursor.
 const signature = ({ signingKey }, actor, payload) =>
-  createHmac('sha256', signingKey).update(`${actor.userId} ${payload}`).digest('base64url').slice(0, 22);
+  createHmac('sha256', signingKey)
+    .update(`${actor.userId} ${actor.company.restoredAt} ${payload}`)
+    .digest('base64url')
+    .slice(0, 22);
 
 export function writeCursor(actor, scope, position) {
   const payload = Buffer.from(JSON.stringify(position)).toString('base64url');

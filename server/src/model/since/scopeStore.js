@@ -1,10 +1,9 @@
 // A cursor names the scope that its holder had, by an id. The scope is stored, with the key that signs such cursors.
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import { scopeOf } from '../../access/visits.js';
 
 const caches = new WeakMap();
-const idsByActor = new WeakMap();
 
 function cacheOf(db) {
   if (!caches.has(db)) caches.set(db, new LRUCache({ maxSize: 4_000_000, sizeCalculation: ({ size }) => size }));
@@ -21,16 +20,8 @@ export async function storedScope(db, id) {
   return stored;
 }
 
-// The sites of a crew member's teams are part of the id, since they decide which notes show.
-const identify = (actor) =>
-  createHash('sha256')
-    .update(JSON.stringify([scopeOf(actor), [...actor.teamSiteIds].sort()]))
-    .digest('base64url')
-    .slice(0, 22);
-
 export async function currentScope(db, actor) {
-  if (!idsByActor.has(actor)) idsByActor.set(actor, identify(actor));
-  const id = idsByActor.get(actor);
+  const id = hash('sha256', `${actor.userId} ${actor.scopeKey}`, 'base64url').slice(0, 22);
   const stored = await storedScope(db, id);
   if (stored) return stored;
   const row = { id, body: JSON.stringify(scopeOf(actor)), signingKey: randomBytes(24).toString('base64url') };

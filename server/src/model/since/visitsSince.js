@@ -19,7 +19,7 @@ async function startOf(db, actor, since, present) {
   if (since === 'latest') return { from: present };
   if (since === '0') return {};
   const position = await readCursor(db, actor, since);
-  // A cursor from beyond the present was given before the data was restored from a backup.
+  // A cursor from beyond the present was given before the database was rolled back.
   return position && (position.to ?? position.from).seq <= present.seq ? position : { reset: true };
 }
 

@@ -3,9 +3,6 @@ import { localDate } from '@proof/domain/time/localTime';
 import { offsetsAround } from '@proof/domain/time/zones';
 import { siteFields, templateFields } from '@proof/domain/visit/newVisit';
 import { visitTime } from '@proof/domain/visit/state';
-import { withInternal } from './store.js';
-
-const union = (first, second) => [...new Set([...first, ...second])];
 
 export const zoneOf = async (setup, site) => site.timeZone ?? (await setup.company()).timeZone;
 
@@ -24,30 +21,16 @@ export async function withSite(setup, visit, siteId = visit.siteId, around = vis
   return withClient(setup, placed, site.clientId);
 }
 
-export function withChecklistOf(visit, template) {
-  const replaced = visit.templateId === (template?.id ?? null) || visit.version === 0 ? [] : [visit.templateId];
-  const formerTemplateIds = union(visit.internal.formerTemplateIds, replaced);
-  return withInternal({ ...visit, ...templateFields(template) }, { formerTemplateIds });
-}
+export const withChecklistOf = (visit, template) => ({ ...visit, ...templateFields(template) });
 
 export async function withTemplate(setup, visit, templateId = visit.templateId) {
   const template = await setup.template(templateId);
   return withChecklistOf(visit, template?.deletedAt ? null : template);
 }
 
-/** Those who drop out are remembered: work that their phones still hold is kept, not refused. */
-export async function withCrew(
-  setup,
-  visit,
-  { crewIds: assignedIds = visit.assignedIds, teamIds = visit.teamIds } = {},
-) {
-  const crew = await setup.crew(assignedIds, teamIds);
-  const crewIds = crew.map(({ id }) => id);
-  const formerCrewIds = union(
-    visit.internal.formerCrewIds,
-    visit.crewIds.filter((id) => !crewIds.includes(id)),
-  );
-  return withInternal({ ...visit, assignedIds, teamIds, crewIds, crew }, { formerCrewIds });
+export async function withCrew(setup, visit, { crewIds = visit.assignedIds, teamIds = visit.teamIds } = {}) {
+  const crew = await setup.crew(crewIds, teamIds);
+  return { ...visit, assignedIds: crewIds, teamIds, crewIds: crew.map(({ id }) => id), crew };
 }
 
 /** Gives a visit all of a plan: `{siteId, scheduledAt, templateId, crewIds, teamIds}`. */

@@ -54,7 +54,7 @@ async function release(deps, trx, seq, actor, visit, rows) {
     merged = next ?? merged;
   }
   merged = withInternal({ ...merged, heldCount: 0 }, { heldCheckIns: {} });
-  return merged.checkOut ? afterVisitWork(deps, trx, seq, merged) : merged;
+  return afterVisitWork(deps, trx, seq, merged);
 }
 
 async function dismiss(deps, trx, seq, actor, visit, rows) {

@@ -37,7 +37,7 @@ const giveFirstClient = (deps, trx, seq, site) =>
     if (visit.clientId) return visit;
     const addressed = { ...visit, site: { ...visit.site, address: visit.site.address || site.address } };
     const adopted = await withClient(setup, addressed, site.clientId);
-    return adopted.checkOut ? afterVisitWork(deps, trx, seq, adopted) : adopted;
+    return afterVisitWork(deps, trx, seq, adopted);
   });
 
 export async function afterSiteChange(deps, trx, seq, { before, after }) {

@@ -1,12 +1,11 @@
-import { pickerSites } from '../../access/setup.js';
-import { invalid, refusal } from '../../errors.js';
+import { notFound } from '../../access/lookup.js';
+import { visibleSites } from '../../access/setup.js';
+import { invalid } from '../../errors.js';
 import { withChecklistOf, withCrew, withSite } from './copySetup.js';
 import { draftVisit, withInternal } from './store.js';
 
-const notFound = (field) => refusal('not_found', { problems: { [field]: { code: 'not_found' } } });
-
 const isInPicker = (trx, actor, site) =>
-  pickerSites(trx, actor).select('sites.id').where('sites.id', '=', site.id).executeTakeFirst();
+  visibleSites(trx, actor).select('sites.id').where('sites.id', '=', site.id).executeTakeFirst();
 
 /** The unstarted visit behind a Quick Check-In. Its site and template may have been deleted since the phone saw them. */
 export async function draftQuickVisit(trx, setup, actor, id, { siteId, templateId = null, checkIn, seen }, now) {
@@ -17,7 +16,7 @@ export async function draftQuickVisit(trx, setup, actor, id, { siteId, templateI
   const template = await setup.template(templateId);
   if (templateId && !template) throw notFound('templateId');
 
-  const offeredToAll = actor.wholeCompany || actor.company.crewSeeAllSites;
+  const offeredToAll = actor.isOffice ? actor.wholeCompany : actor.company.crewSeeAllSites;
   const mayStart = actor.active && (site.deletedAt ? offeredToAll : await isInPicker(trx, actor, site));
   // Only a phone that once had the site can have lost it.
   if (!mayStart && actor.active && !site.deletedAt && seen?.siteId !== siteId) throw notFound('siteId');

@@ -45,7 +45,7 @@ async function mergeActions(deps, trx, seq, setup, visit, actions, context) {
     merged = await judgeOverlap(trx, withInternal(merged, { heldCheckIns }), context);
   }
   if (departureOf(after) && !departureOf(before)) merged = await reviewOverlaps(deps, trx, seq, merged, userId);
-  return merged !== visit && merged.checkOut ? afterVisitWork(deps, trx, seq, merged) : merged;
+  return merged === visit ? visit : afterVisitWork(deps, trx, seq, merged);
 }
 
 /** Takes the field work in a request. Gives the saved `visit`, and whether its sender gets only a `receipt`. */

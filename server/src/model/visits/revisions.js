@@ -29,20 +29,23 @@ export async function revisionOf(trx, visit, recordId, { version, at }) {
 
 /** The template that a phone was working from: null for none, undefined when it is the visit's own. */
 export async function templateOnPhone(trx, setup, visit, { seen, at }) {
-  const named = seen?.templateId;
-  const isFormer = named !== visit.templateId && visit.internal.formerTemplateIds.includes(named);
-  const templateId = isFormer ? named : visit.templateId;
-  if (!templateId) return isFormer ? null : undefined;
-  const version = named === templateId ? seen.templateVersion : null;
-  if (!isFormer && version === visit.templateVersion) return undefined;
+  const isNamed = seen?.templateId !== undefined;
+  const former = visit.internal.formerTemplates.find(({ id, until }) =>
+    isNamed ? id === seen.templateId : until > at,
+  );
+  const templateId = former ? former.id : visit.templateId;
+  const isOwn = templateId === visit.templateId;
+  if (!templateId) return isOwn ? undefined : null;
+  const version = seen?.templateId === templateId ? seen.templateVersion : null;
+  if (isOwn && version === visit.templateVersion) return undefined;
   const revision = await revisionOf(trx, visit, templateId, { version, at });
-  return revision ?? (isFormer || Number.isInteger(version) ? setup.template(templateId) : undefined);
+  return revision ?? (isOwn && !Number.isInteger(version) ? undefined : setup.template(templateId));
 }
 
 /** Items of any version of the visit's templates, for a tick that its frozen checklist has no place for. */
 async function otherItems(trx, setup, visit) {
   const templates = [];
-  for (const id of [visit.templateId, ...visit.internal.formerTemplateIds].filter(Boolean)) {
+  for (const id of [visit.templateId, ...visit.internal.formerTemplates.map((former) => former.id)].filter(Boolean)) {
     const rows = await revisionsSince(trx, id, visit.internal.createdIn).orderBy('replacedIn', 'desc').execute();
     templates.push(await setup.template(id), ...rows.map(({ body }) => JSON.parse(body)));
   }

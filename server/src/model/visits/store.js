@@ -13,7 +13,7 @@ export const withInternal = (visit, changes) => ({ ...visit, internal: { ...visi
 
 export const draftVisit = (identity, seq) => ({
   ...blankVisit(identity),
-  internal: { format: FORMAT, createdIn: seq, formerCrewIds: [], formerTemplateIds: [], heldCheckIns: {} },
+  internal: { format: FORMAT, createdIn: seq, formerCrewIds: [], formerTemplates: [], heldCheckIns: {} },
 });
 
 export async function loadVisit(db, id) {
@@ -79,10 +79,21 @@ async function keepPast(trx, seq, before) {
     .execute();
 }
 
+/** An offline phone may still be working from the crew or the template that a change replaces. */
+function rememberFormer(before, after) {
+  const { formerCrewIds, formerTemplates } = after.internal;
+  const dropped = before.crewIds.filter((id) => !after.crewIds.includes(id) && !formerCrewIds.includes(id));
+  const replaced = before.templateId === after.templateId ? [] : [{ id: before.templateId, until: after.updatedAt }];
+  return withInternal(after, {
+    formerCrewIds: [...formerCrewIds, ...dropped],
+    formerTemplates: [...formerTemplates, ...replaced],
+  });
+}
+
 /** Stores a change to `before`, which must be the visit as this transaction last loaded or saved it. */
 export async function saveVisit(deps, trx, seq, before, after) {
   if (after === before) return before;
-  let visit = readyToStore(after, deps.clock.now(), before.version + 1);
+  let visit = rememberFormer(before, readyToStore(after, deps.clock.now(), before.version + 1));
   let columns = { seq, version: visit.version };
   if (!isSame(rowOf(before, seq), { ...rowOf(visit, seq), version: before.version })) {
     if (!isSame(factsOf(before), factsOf(visit))) {
