@@ -19,6 +19,9 @@ export function fieldWorkApi({ http, clock }, { serverUrl, token }) {
   const call = (method, url, { headers, ...config } = {}) =>
     http.request({ method, url, baseURL: serverUrl, headers: { ...bearer(token), ...headers }, ...config });
 
+  let reading = new AbortController();
+  const get = (url, params) => call('GET', url, { params, signal: reading.signal });
+
   async function upload(url, fields, filePart, { signal, onProgress }) {
     const form = new FormData();
     for (const [name, value] of Object.entries(fields)) {
@@ -52,12 +55,15 @@ export function fieldWorkApi({ http, clock }, { serverUrl, token }) {
   }
 
   return {
-    me: async () => answer(await call('GET', '/me'), (data) => 'user' in data),
-    visit: async (id) => answer(await call('GET', `/visits/${id}`), naming(id)),
+    abandonReads() {
+      reading.abort();
+      reading = new AbortController();
+    },
+    me: async () => answer(await get('/me'), (data) => 'user' in data),
+    visit: async (id) => answer(await get(`/visits/${id}`), naming(id)),
     visitChanges: async (params) =>
-      answer(await call('GET', '/visits', { params: { ...params, limit: FEED_PAGE } }), (data) => data.removed),
-    setupChanges: async (since) =>
-      answer(await call('GET', '/offline-copy', { params: { since } }), (data) => data.sites),
+      answer(await get('/visits', { ...params, limit: FEED_PAGE }), (data) => data.removed),
+    setupChanges: async (since) => answer(await get('/offline-copy', { since }), (data) => data.sites),
 
     addSite: async (site, { signal }) => answer(await call('POST', '/sites', { data: site, signal }), naming(site.id)),
     putVisit: async (id, body, { signal }) =>

@@ -23,7 +23,7 @@ export function createCourier({ api, queue, copies, setup, files, filePart, sha2
   async function visitWrite(items, transfer) {
     const askedAt = copies.moment();
     const answer = await api.putVisit(items[0].visitId, bodyOf(items), transfer);
-    if (!answer.held) await copies.keep(answer, { origin: 'opened', askedAt });
+    if (!answer.held) await copies.keep(answer, { origin: 'single', askedAt });
     for (const item of items) await (answer.held ? markSent(item, answer) : queue.remove(item.id));
     return answer;
   }

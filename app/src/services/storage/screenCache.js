@@ -15,6 +15,8 @@ export async function openScreenCache({ keyValue, name }) {
   stored.sort(([a], [b]) => a.startsWith(own) - b.startsWith(own));
   const entries = new Map(stored.map(([key, text]) => [key, sized(key, text)]));
 
+  let sealed = false;
+
   async function drop(keys) {
     keys.forEach((key) => entries.delete(key));
     await keyValue.remove(keys);
@@ -40,7 +42,13 @@ export async function openScreenCache({ keyValue, name }) {
     clear: () => dropStored(own),
     giveWay: () => dropStored(PREFIX),
 
+    /** Takes no more writes, so that screens still open cannot refill it after a sign-out. */
+    seal() {
+      sealed = true;
+    },
+
     async write(id, data) {
+      if (sealed) return;
       const key = own + id;
       const entry = sized(key, encode({ data }));
       if (entry.bytes > MOST_BYTES_EACH) return drop([key]);
@@ -48,8 +56,7 @@ export async function openScreenCache({ keyValue, name }) {
       entries.delete(key);
       entries.set(key, entry);
       if (unchanged) return;
-      await drop(overflow());
-      await keyValue.set(key, entry.text);
+      await Promise.all([drop(overflow()), keyValue.set(key, entry.text)]);
     },
   };
 }

@@ -4,8 +4,8 @@ const FOLDER = 'visits';
 
 /**
  * The server's last word on each visit that this person may work, one file each. A copy is `{visit, origin}`, where
- * origin is `feed` (the sync follows it), `opened` (fetched by itself), `local` (a Quick Check-In that the server has
- * not had yet) or `gone` (out of this person's scope, and kept only for its unsent work).
+ * origin is `feed` (the sync follows it), `single` (fetched by itself), `local` (a Quick Check-In that the server has
+ * not had yet) or `gone` (out of the feed, and kept only for its unsent work).
  */
 export async function openVisitCopies({ files, siblings, onChange }) {
   const stored = (await files.readFolder(FOLDER)).map(([id, text]) => [id, decode(text)]);
@@ -52,10 +52,11 @@ export async function openVisitCopies({ files, siblings, onChange }) {
 
     // Answers can overtake each other, so an older version gives way to one that came while it was on its way.
     // Asked for afterwards it is the truth, as after the server is restored from a backup.
-    keep: (visit, { origin, askedAt }) =>
+    keep: (visit, { origin, askedAt, openedAt }) =>
       update(visit.id, (known) => ({
         visit: known?.visit.version > visit.version && changedSince(visit.id, askedAt) ? known.visit : visit,
         origin: known?.origin === 'feed' ? 'feed' : origin,
+        openedAt: openedAt ?? known?.openedAt,
       })),
 
     reload: (id) =>

@@ -8,7 +8,7 @@ const FOLLOW_UP_MS = [3000, 10_000];
 
 /** All traffic with the server: when to send, when to sync, and what is known about the connection. */
 export function createExchange(parts, { onMe, onSent, forgetScreens }) {
-  const { clock, onChange } = parts;
+  const { api, clock, onChange } = parts;
   let status = { online: true, syncError: null, heldAt: [] };
   let followUps = [];
   let delivered = false;
@@ -53,17 +53,18 @@ export function createExchange(parts, { onMe, onSent, forgetScreens }) {
 
   const syncer = createSync({
     ...parts,
+    isClosed: () => closed,
     forgetScreens,
     report: {
       reached,
-      me: (me) => !closed && onMe(me),
+      me: onMe,
       synced(syncError) {
         setStatus({ syncError });
         planNextSync();
       },
     },
   });
-  const sync = async () => (closed ? undefined : syncer.sync());
+  const { sync } = syncer;
   const sendNow = (options) => Promise.all([sender.sendNow(options), sync()]);
 
   return {
@@ -88,13 +89,16 @@ export function createExchange(parts, { onMe, onSent, forgetScreens }) {
     /** The system's word on the network. It starts a try and never prevents one. */
     hintConnected(connected) {
       setStatus({ online: connected });
-      if (connected) sendNow({ restart: true });
+      if (!connected) return;
+      api.abandonReads();
+      sendNow({ restart: true });
     },
 
     async close() {
       closed = true;
       inFront = false;
       planNextSync();
+      api.abandonReads();
       await sender.stop();
     },
   };

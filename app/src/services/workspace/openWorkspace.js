@@ -77,8 +77,13 @@ export async function openWorkspace({ serverUrl, token, user, company, device })
     idle: exchange.idle,
     setInFront: exchange.setInFront,
     hintConnected: exchange.hintConnected,
-    /** Clears everything but unsent work. */
-    leave: exchange.forgetEverything,
+    /** For signing out: stops all traffic and clears everything but unsent work. */
+    async leave() {
+      screenCache.seal();
+      await exchange.close();
+      // A disk that fails must not keep someone signed in.
+      await exchange.forgetEverything().catch(() => {});
+    },
     close: () => exchange.close().then(siblings.leave),
   };
 }

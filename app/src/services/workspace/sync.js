@@ -10,7 +10,8 @@ const accessOf = ({ user, company }) =>
     : JSON.stringify([user.role, user.managesTeamIds, user.siteIds, company.setupVersion]);
 
 /** Brings the device's copy up to date, and removes from it what has left this person's scope. */
-export function createSync({ api, queue, copies, setup, cursors, visitSync, siblings, user, forgetScreens, report }) {
+export function createSync({ isClosed, forgetScreens, report, ...parts }) {
+  const { api, queue, copies, setup, cursors, visitSync, siblings, user } = parts;
   let running = null;
   let queued = null;
 
@@ -39,10 +40,12 @@ export function createSync({ api, queue, copies, setup, cursors, visitSync, sibl
   async function forgetEverything() {
     await forgetScreens();
     await forgetFieldCopy();
+    await cursors.update(() => null);
     await tidySent(sentSoFar(), { queue, copies });
   }
 
   async function pull() {
+    if (isClosed()) return;
     const sent = sentSoFar();
     let me;
     try {
@@ -54,7 +57,7 @@ export function createSync({ api, queue, copies, setup, cursors, visitSync, sibl
     }
     report.reached(true);
     // The token has since been pointed at another company, by accepting an invite in another tab.
-    if (me.user?.id !== user.id) return;
+    if (me.user?.id !== user.id || isClosed()) return;
     report.me(me);
     await (me.user.role === 'client' ? forgetFieldCopy() : visitSync.pull());
     await watchScope(me);

@@ -9,7 +9,6 @@ const withoutNotes = ({ site: { notes: _, ...site }, ...visit }) => ({ ...visit,
 
 /** Keeps the copies of this person's visits in step with the server. */
 export function createVisitSync({ api, queue, copies, cursors, siblings, user, company, clock }) {
-  const opened = new Map();
   const hasUnsent = (id) => queue.lane(id).some(isUnsent);
 
   /** A visit that left this person's scope goes, unless it has unsent work. Then only its gate codes go. */
@@ -21,10 +20,10 @@ export function createVisitSync({ api, queue, copies, cursors, siblings, user, c
       }),
     );
 
-  async function fetchOne(id) {
+  async function fetchOne(id, openedAt) {
     const askedAt = copies.moment();
     try {
-      await copies.keep(await api.visit(id), { origin: 'opened', askedAt });
+      await copies.keep(await api.visit(id), { origin: 'single', askedAt, openedAt });
     } catch (error) {
       if (error.code === 'not_found' && !copies.changedSince(id, askedAt)) await letGo(id);
       throw error;
@@ -49,16 +48,18 @@ export function createVisitSync({ api, queue, copies, cursors, siblings, user, c
       }
     }
     for (const id of left)
-      await copies.update(id, (copy) => (copy?.origin === 'feed' ? { ...copy, origin: 'opened' } : copy));
+      await copies.update(id, (copy) => (copy?.origin === 'feed' ? { ...copy, origin: 'gone' } : copy));
     await cursors.update((known) => (known?.visits === page.since ? known : { ...known, visits: page.since }));
     await copies.repaired();
   }
 
   /** The feed does not cover a visit that a manager opened, nor one that left it with work still on the phone. */
-  async function checkTheRest() {
-    for (const { visit, origin } of copies.all().filter((copy) => copy.origin !== 'feed')) {
-      const isOpenHere = clock.now() - opened.get(visit.id) < DAY;
-      if (!hasUnsent(visit.id) && (origin !== 'opened' || !isOpenHere)) await letGo(visit.id);
+  async function checkTheRest(startedAt) {
+    for (const { visit, origin, openedAt } of copies.all().filter((copy) => copy.origin !== 'feed')) {
+      // One that the outbox has just brought is about to come through the feed.
+      if (origin === 'single' && copies.changedSince(visit.id, startedAt)) continue;
+      const isWanted = hasUnsent(visit.id) || clock.now() - openedAt < DAY;
+      if (!isWanted) await letGo(visit.id);
       else if (origin !== 'local') {
         await fetchOne(visit.id).catch((error) => {
           if (error.code !== 'not_found') throw error;
@@ -69,18 +70,18 @@ export function createVisitSync({ api, queue, copies, cursors, siblings, user, c
 
   return {
     async pull() {
+      const startedAt = copies.moment();
       await followFeed();
-      await checkTheRest();
+      await checkTheRest(startedAt);
     },
 
-    /** Makes sure of a visit that a screen is showing, and keeps it fresh even if it is not this person's own. */
+    /** Makes sure of a visit that a screen is showing, and keeps it fresh for a day even if it is not this person's own. */
     async open(id) {
-      opened.set(id, clock.now());
-      if (!copies.get(id)) await fetchOne(id);
+      if (!copies.get(id)) await fetchOne(id, clock.now());
     },
 
     async forgetAll() {
-      await cursors.update(() => null);
+      await cursors.update((known) => (known?.visits ? { ...known, visits: undefined } : known));
       for (const { visit } of copies.all()) await letGo(visit.id);
     },
   };
