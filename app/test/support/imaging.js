@@ -14,4 +14,6 @@ export function writeToCache(bytes, extension) {
   return pathToFileURL(file).href;
 }
 
-export const nativeCall = (_name, work) => work();
+/** Every slow call of those fakes passes through `around`, where a test can stand in its way. */
+export const nativeCalls = { around: (_name, work) => work() };
+export const nativeCall = (name, work) => nativeCalls.around(name, work);

@@ -10,7 +10,7 @@ export function useCameraPermission({ ask = false } = {}) {
   const inFront = useInFront();
   const [status, setStatus] = useState(null);
   const request = useCallback(
-    async () => setStatus((await requestCameraAccess()) === 'granted' ? 'granted' : 'denied'),
+    () => requestCameraAccess().then((answer) => setStatus(answer === 'granted' ? answer : 'denied')),
     [],
   );
 

@@ -1,11 +1,11 @@
-/** Hands a canvas of this size, with `picture` drawn over all of it, to `use`, and frees its memory afterwards. */
-export async function withCanvasOf(picture, { width, height }, use) {
+/** Hands a canvas of this size, with `picture` drawn over all of it, to `paint`, and frees its memory afterwards. */
+export async function withCanvasOf(picture, { width, height }, paint) {
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d', { alpha: false });
   context.imageSmoothingQuality = 'high';
   context.drawImage(picture, 0, 0, width, height);
   try {
-    return await use(canvas, context);
+    return await paint(canvas, context);
   } finally {
     canvas.width = 0;
   }
