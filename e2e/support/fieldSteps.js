@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
+import { uploadPhoto as sendPhoto } from '../../server/test/support/jpeg.js';
 import { drawScene } from './scene.js';
 
 const METRES_PER_DEGREE = 111_195;
@@ -24,13 +25,13 @@ export function fieldSteps(server) {
       checkIn: { ...northOf(visit.site, metresAway), at: timeOf(at), reason, source: 'phone' },
     });
 
-  async function uploadPhoto(person, visit, { id = randomUUID(), phase, at }) {
-    const form = new FormData();
-    const fields = { id, phase, takenAt: timeOf(at), ...northOf(visit.site, 10) };
-    Object.entries(fields).forEach(([name, value]) => form.append(name, value));
-    form.append('file', new Blob([await newPicture()], { type: 'image/jpeg' }), 'photo.jpg');
-    return person.post(`/visits/${visit.id}/photos`, form);
-  }
+  const uploadPhoto = async (person, visit, { at, ...fields }) =>
+    sendPhoto(person, visit.id, {
+      takenAt: timeOf(at),
+      ...northOf(visit.site, 10),
+      bytes: await newPicture(),
+      ...fields,
+    });
 
   /** Ticks the required items and checks out with `photos` listed, of which only `uploaded` have been sent. */
   async function checkOut(person, visit, { photos = 2, uploaded = photos, note, at } = {}) {

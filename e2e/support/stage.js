@@ -15,7 +15,7 @@ async function openPage(
   t,
   { as, path: address = '/app/', width = 360, height = 760, position, ...options } = {},
 ) {
-  const context = await stage.browser.newContext({
+  const context = await (options.browser ?? stage.browser).newContext({
     baseURL: stage.server.url,
     viewport: { width, height },
     locale: options.language ?? 'en',
@@ -38,21 +38,32 @@ async function openPage(
   return page;
 }
 
-/** The real server and a browser for the tests of one file. Its members appear once they start. */
-export function stageForTests({ smtp = false, camera, server: serverOptions } = {}) {
-  const stage = { open: (t, options) => openPage(stage, t, options) };
+/** The real server and a browser. `open(t, options)` gives a page that lasts until `t.after`. */
+export async function startStage({ smtp: withSmtp = false, camera, server: serverOptions } = {}) {
+  const browser = await launchBrowser({ camera });
+  const smtp = withSmtp ? await startSmtpListener() : undefined;
+  const server = await startTestServer({ webDir: WEB_DIR, smtpUrl: smtp?.url, ...serverOptions }).catch(
+    async (error) => {
+      await Promise.all([browser.close(), smtp?.close()]);
+      throw error;
+    },
+  );
+  const stage = {
+    ...{ browser, smtp, server },
+    open: (t, options) => openPage(stage, t, options),
+    async close() {
+      await browser.close();
+      await server.close();
+      await smtp?.close();
+    },
+  };
+  return stage;
+}
 
-  before(async () => {
-    if (smtp) stage.smtp = await startSmtpListener();
-    stage.server = await startTestServer({ webDir: WEB_DIR, smtpUrl: stage.smtp?.url, ...serverOptions });
-    stage.browser = await launchBrowser({ camera });
-  });
-
-  after(async () => {
-    await stage.browser?.close();
-    await stage.server?.close();
-    await stage.smtp?.close();
-  });
-
+/** One stage for the tests of a file. Its members appear once they start. */
+export function stageForTests(options) {
+  const stage = {};
+  before(async () => Object.assign(stage, await startStage(options)));
+  after(() => stage.close?.());
   return stage;
 }

@@ -13,9 +13,10 @@ const controlAround = (element) => element && (isControl(element) ? element : co
 /** The control with this accessible name, or else with this text in it. A dialog comes after what it covers. */
 export function control(name) {
   const matches = [screen.queryAllByLabelText(name), screen.queryAllByText(name)];
-  const controls = new Set(matches.flat().map(controlAround));
-  const found = screen.root.findAll((element) => controls.has(element)).at(-1);
-  if (!found) throw new Error(`No control is named ${name}. On screen: ${screenText()}`);
+  const controls = new Set(matches.flat().map(controlAround).filter(Boolean));
+  const found =
+    controls.size > 1 ? screen.UNSAFE_root.findAll((element) => controls.has(element)).at(-1) : [...controls][0];
+  if (!found) throw new Error(`No control is named ${name}`);
   return found;
 }
 
@@ -26,8 +27,10 @@ export const screenText = () =>
     .map(({ children }) => children.filter((child) => typeof child === 'string').join(''))
     .join(' | ');
 
+const withScreenText = (error) => new Error(`${error.message.split('\n\n<')[0]}\nOn screen: ${screenText()}`);
+
 // Searching a whole app is slow, so the polls leave it time to work in between.
-export const until = (check) => waitFor(check, { interval: 100 });
+export const until = (check) => waitFor(check, { interval: 100, onTimeout: withScreenText });
 
 export async function press(name) {
   const enabled = await until(() => {
@@ -35,13 +38,13 @@ export async function press(name) {
     if (isDisabled(found)) throw new Error(`${name} is disabled`);
     return found;
   });
-  await fireEvent.press(enabled, { nativeEvent: {}, preventDefault() {}, stopPropagation() {} });
+  fireEvent.press(enabled, { nativeEvent: {}, preventDefault() {}, stopPropagation() {} });
 }
 
 export async function fill(label, text) {
   const input = await until(() => {
     const found = screen.queryAllByLabelText(label).findLast(({ type }) => type === 'TextInput');
-    if (!found) throw new Error(`No field is labelled ${label}. On screen: ${screenText()}`);
+    if (!found) throw new Error(`No field is labelled ${label}`);
     return found;
   });
   fireEvent.changeText(input, text);
@@ -50,7 +53,7 @@ export async function fill(label, text) {
 export const see = (text) =>
   until(() => {
     const [found] = screen.queryAllByText(text);
-    if (!found) throw new Error(`${text} is not shown. On screen: ${screenText()}`);
+    if (!found) throw new Error(`${text} is not shown`);
     return found;
   });
 
@@ -83,10 +86,10 @@ export async function signIn(server, email) {
   await fill('Server address', server.url);
   await fill('Email', email);
   await press('Send code');
-  await until(() => screen.getAllByLabelText('Code'));
+  await until(() => expect(screen.queryAllByLabelText('Code').length).toBeGreaterThan(0));
   await fill('Code', await server.codeFor(email));
   await until(() => {
-    if (screen.queryAllByLabelText('Code').length > 0) throw new Error(`Not signed in. On screen: ${screenText()}`);
+    if (screen.queryAllByLabelText('Code').length > 0) throw new Error(`Not signed in`);
   });
 }
 

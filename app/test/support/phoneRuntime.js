@@ -5,6 +5,9 @@ import { PhoneRequest } from './PhoneRequest';
 globalThis.FormData = PhoneFormData;
 globalThis.XMLHttpRequest = PhoneRequest;
 
+// The drawer library still reads InteractionManager, of which React Native would warn in every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({ __esModule: true, default: () => {} }));
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
