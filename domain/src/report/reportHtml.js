@@ -84,15 +84,15 @@ export function reportHtml(report, { logo, photos }) {
         <div class="row tiles">
           ${stopTile(report, words, words.checkIn, evidence.checkIn)}
           ${stopTile(report, words, words.checkOut, evidence.checkOut)}
-          ${tile(words.duration, evidence.duration)}
+          ${tile(words.duration, evidence.duration, markup`<div class="small muted">${words.localTimes(evidence.offset)}</div>`)}
+        </div>
+        <div class="row method muted">
+          <div class="fill">${words.method(evidence.site.radius)}</div>
+          <div class="fixed">${words.reference} ${evidence.visitId}</div>
         </div>
         ${noticeTexts(report).map((text) => markup`<div class="whole notice">${text}</div>`)}
         ${checklistSection(evidence.checklist, words)}
         ${photoSection(report, words, photos)}
-        <div class="whole method muted">
-          <div>${words.method(evidence.site.radius, evidence.offset)}</div>
-          <div>${words.reference} ${evidence.visitId}</div>
-        </div>
       </body>
     </html>`.toString();
 }

@@ -51,9 +51,10 @@ h3 { margin-top: 12px; font-size: 13px; }
 .task { padding: 6px 0; gap: 9px; border-bottom: 1px solid ${line}; }
 .result { width: 62px; text-align: right; font-size: 12px; font-weight: 700; }
 .strip { padding-top: 8px; gap: 8px; }
+.phase { height: 24px; }
 .photo { display: block; width: 100%; object-fit: contain; border-radius: 4px; background: ${panel}; }
 .legend { margin-top: 3px; font-size: 11px; line-height: 1.3; }
-.method { margin-top: 20px; font-size: 10px; }
+.method { margin-top: 6px; font-size: 10px; }
 .footer { width: 100%; font-size: 10px; }
 `;
 }

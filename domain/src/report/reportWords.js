@@ -24,8 +24,8 @@ const en = {
     mock_location: 'A crew phone reported a simulated position.',
     self_located: 'The position of this site was recorded by the crew on arrival.',
   },
-  method: (radius, offset) =>
-    `A location is verified when the crew’s GPS position is within ${radius} of the site. Times are local (${offset}).`,
+  localTimes: (offset) => `Times are local (${offset})`,
+  method: (radius) => `Verified means a precise GPS position within ${radius} of the site.`,
   reference: 'Visit',
   email: {
     subject: (site, date) => `Proof of service: ${site}, ${date}`,
@@ -62,8 +62,8 @@ const es = {
     mock_location: 'Un teléfono del personal indicó una posición simulada.',
     self_located: 'El personal registró la posición de este sitio al llegar.',
   },
-  method: (radius, offset) =>
-    `La ubicación se verifica cuando la posición GPS del personal está a ${radius} del sitio o menos. Horas locales (${offset}).`,
+  localTimes: (offset) => `Horas locales (${offset})`,
+  method: (radius) => `Verificada: posición GPS precisa a ${radius} del sitio o menos.`,
   reference: 'Visita',
   email: {
     subject: (site, date) => `Constancia de servicio: ${site}, ${date}`,

@@ -1,6 +1,6 @@
 import nodemailer from 'nodemailer';
 import { compose } from './compose.js';
-import { refusalOf } from './failures.js';
+import { refusalsOf } from './failures.js';
 
 const TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 60_000 };
 
@@ -9,8 +9,8 @@ export function smtpMailer({ smtpUrl, mailFrom }) {
   return {
     leavesServer: true,
     async send(message) {
-      const { messageId, rejectedErrors = [] } = await transport.sendMail(compose(mailFrom, message));
-      return { messageId, refused: rejectedErrors.map((rejection) => refusalOf(rejection)) };
+      const result = await transport.sendMail(compose(mailFrom, message));
+      return { messageId: result.messageId, refused: refusalsOf(result, [message.deliverTo ?? message.to].flat()) };
     },
     close: () => transport.close(),
   };

@@ -1,7 +1,15 @@
 import { mkdir, open, opendir, readFile, rm } from 'node:fs/promises';
-import { join, relative, sep } from 'node:path';
+import { join } from 'node:path';
 import { durableFolder } from './durableFolder.js';
 import { scratchFolder } from './scratch.js';
+
+// Node 20's own recursive opendir skips all but the first 32 entries of a subfolder.
+async function* keysUnder(root, prefix) {
+  for await (const entry of await opendir(join(root, prefix))) {
+    if (entry.isDirectory()) yield* keysUnder(root, `${prefix}${entry.name}/`);
+    else yield prefix + entry.name;
+  }
+}
 
 export function diskMedia({ dataDir }) {
   const root = join(dataDir, 'media');
@@ -13,9 +21,7 @@ export function diskMedia({ dataDir }) {
     remove: (key) => rm(join(root, key), { force: true }),
     async *keys() {
       await mkdir(root, { recursive: true });
-      for await (const entry of await opendir(root, { recursive: true })) {
-        if (entry.isFile()) yield relative(root, join(entry.parentPath, entry.name)).replaceAll(sep, '/');
-      }
+      yield* keysUnder(root, '');
     },
     close() {},
   };

@@ -70,8 +70,10 @@ async function record(deps, trx, seq, { actor, facts, hasOwnId, deviceTime }) {
   const photo = { ...facts, distanceM: hasPosition(facts) ? Math.round(distanceM(facts, visit.site)) : null };
   await insertPhoto(trx, actor.companyId, photo, { held: Boolean(holdCause) });
   if (holdCause) {
-    await holdPhoto(deps, trx, seq, visit, { caller: actor, cause: holdCause, photo });
-    return { answer: receipt(photo), isNew: true };
+    const holding = await holdPhoto(deps, trx, seq, visit, { caller: actor, cause: holdCause, photo });
+    // Being held, it may no longer be one that a colleague's report waits for.
+    const saved = await saveVisit(deps, trx, seq, holding, await afterVisitWork(deps, trx, seq, holding));
+    return { answer: receipt(photo), isNew: true, visit: saved };
   }
   const heard = heardFrom(await joinVisit(trx, visit, photo), {
     userId: actor.userId,

@@ -33,12 +33,12 @@ function emailHtml(brand, words, { summary, facts, notices, link }) {
   const branded = `background:${brand.colour};color:${textOn(brand.colour)};font-weight:bold;border-radius:6px`;
   const cell = `padding:8px 0;border-top:1px solid ${line};vertical-align:top`;
   const factRow = ([label, value]) =>
-    markup`<tr><td style="${cell};width:130px;color:${muted}">${label}</td><td style="${cell}">${value}</td></tr>`;
+    markup`<tr><td style="${cell};width:140px;color:${muted}">${label}</td><td style="${cell}">${value}</td></tr>`;
   return markup`
-    <div lang="${brand.language}" style="max-width:600px;font:15px/1.45 Arial,sans-serif;color:${text}">
+    <div lang="${brand.language}" style="max-width:600px;overflow-wrap:break-word;font:15px/1.45 Arial,sans-serif;color:${text}">
       <div style="${branded};padding:16px 20px;font-size:18px">${brand.name}</div>
       <p>${summary} ${words.email.attached}</p>
-      <table role="presentation" style="width:100%;border-collapse:collapse;font:inherit">${facts.map(factRow)}</table>
+      <table role="presentation" style="width:100%;table-layout:fixed;border-collapse:collapse;font:inherit">${facts.map(factRow)}</table>
       ${notices.map((notice) => markup`<p style="padding:10px;background:${cautionTint};color:${caution}">${notice}</p>`)}
       <p><a href="${link}" style="${branded};display:inline-block;padding:12px 20px;text-decoration:none">${words.email.portal}</a></p>
     </div>`.toString();

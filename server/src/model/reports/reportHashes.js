@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { evidenceText } from '@proof/domain/report/evidenceText';
 import { reportModel } from '@proof/domain/report/reportModel';
 import { awaitedPhotoIds } from '@proof/domain/visit/visitPhotos';
+import { logoUrlOf } from '../companies/logoUrl.js';
 
 export const sha256Of = (content) => createHash('sha256').update(content).digest('hex');
 
@@ -12,7 +13,7 @@ export const sha256Of = (content) => createHash('sha256').update(content).digest
  * - `outlineHash` stands in for a PDF that came with no digest. It stays the same while listed photos arrive.
  */
 export function describeReport(visit, company) {
-  const report = reportModel({ visit, company: { ...company, logoUrl: company.logoKey && `/${company.logoKey}` } });
+  const report = reportModel({ visit, company: { ...company, logoUrl: logoUrlOf(company) } });
   const photoIds = [...report.photoIds, ...awaitedPhotoIds(visit)].sort();
   return {
     report,

@@ -6,7 +6,7 @@ const MOST_AT_ONCE = 4;
 const LOOK_AGAIN_MS = 100;
 
 /** Sends due reports, a few at a time so that one slow mail server holds up no other, until none is left. */
-export async function sendDueReports(deps) {
+export async function sendDueReports(deps, stopping) {
   const running = new Map();
   function start(claim) {
     const sending = underLease(deps, claim, () => sendReport(deps, claim))
@@ -16,7 +16,7 @@ export async function sendDueReports(deps) {
   }
 
   try {
-    for (;;) {
+    while (!stopping.aborted) {
       const wasIdle = running.size === 0;
       const claim = running.size < MOST_AT_ONCE && (await claimReport(deps, [...running.keys()]));
       if (claim) start(claim);
