@@ -3,7 +3,7 @@ import { CLIENT_VISIBLE_STATES, clientView, isClientFlag } from '@proof/domain/v
 import { visiblePhotos } from '@proof/domain/visit/visitPhotos';
 import { expressionBuilder } from 'kysely';
 import { listsAny, oneOf } from '../db/conditions.js';
-import { openShelfOf } from '../db/visitShelves.js';
+import { markShelfOf } from '../db/visitShelves.js';
 
 const eb = expressionBuilder();
 
@@ -94,7 +94,7 @@ export const assignedSiteIds = (db, { userId }) =>
     .crossJoin('visits')
     .select('visits.siteId')
     .whereRef('visits.id', '=', 'visitShelves.id')
-    .where('visitShelves.shelf', '=', openShelfOf(userId))
+    .where('visitShelves.shelf', 'in', [markShelfOf(userId, 'scheduled'), markShelfOf(userId, 'in_progress')])
     .where(eb.or([eb('visits.quickBy', 'is', null), eb('visits.quickBy', '!=', userId)]));
 
 export function visibleSchedules(db, actor) {

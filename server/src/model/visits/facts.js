@@ -1,7 +1,7 @@
 // What is copied out of a visit's document, so that SQL can find it.
 import { millis } from '@proof/domain/time/localTime';
-import { MISSED_AFTER, canReopen, isOpen, minutesOnSite, visitTime } from '@proof/domain/visit/state';
-import { markShelfOf, openShelfOf } from '../../db/visitShelves.js';
+import { MISSED_AFTER, canReopen, minutesOnSite, visitTime } from '@proof/domain/visit/state';
+import { OWNED_MARKS, markShelfOf } from '../../db/visitShelves.js';
 
 /** Marks are a visit's flags, and these. */
 const MARKS = {
@@ -48,10 +48,11 @@ export function shelfRowsOf(visit) {
   if (visit.internal.withdrawn) return [];
   // Most of a history is completed, so a shelf of that state would shorten nothing.
   const marks = visit.state === 'completed' ? marksOf(visit) : [visit.state, ...marksOf(visit)];
+  const owners = [visit.siteId, visit.clientId, visit.scheduleId, ...visit.crewIds, ...visit.teamIds].filter(Boolean);
+  const owned = marks.filter((mark) => OWNED_MARKS.includes(mark));
   const shelves = new Set([
-    ...[visit.siteId, visit.clientId, visit.scheduleId, ...visit.crewIds, ...visit.teamIds].filter(Boolean),
+    ...owners.flatMap((id) => [id, ...owned.map((mark) => markShelfOf(id, mark))]),
     ...marks.map((mark) => markShelfOf(visit.companyId, mark)),
-    ...(isOpen(visit) ? visit.crewIds.map(openShelfOf) : []),
   ]);
   return [...shelves].map((shelf) => ({ shelf, sortAt: visitTime(visit), id: visit.id }));
 }

@@ -2,12 +2,12 @@
 // does not grow with the years of history.
 import { addDaysToDate } from '@proof/domain/time/localTime';
 import { expressionBuilder } from 'kysely';
-import { markShelfOf } from '../../db/visitShelves.js';
+import { OWNED_MARKS, markShelfOf } from '../../db/visitShelves.js';
 import { matching } from './matching.js';
 import { loadVisits } from './store.js';
 
 const eb = expressionBuilder();
-const MOST_SHELVES = 24;
+const MOST_OWNERS = 24;
 const WHOLE_COMPANY = null;
 const MARK_OF_FIGURE = { adHocCompleted: 'ad_hoc', missed: 'missed', flaggedCheckIns: 'check_in_unverified' };
 
@@ -16,24 +16,33 @@ export const ROW = ['id', 'sortAt', 'version', 'companyId', 'siteId', 'crewIds',
   (column) => `visits.${column}`,
 );
 
-function shelvesFor({ scope, filters }) {
-  const marked = (...marks) => marks[0] && marks.map((mark) => markShelfOf(scope.companyId, mark));
+/** Ids whose shelves, between them, hold every visit of the view. The narrowest that will do. */
+function ownersFor({ scope, filters }) {
   const one = (id) => id && [id];
-  const states = filters.state?.split(',');
-  const shortestFirst = [
+  return [
     one(filters.scheduleId),
-    filters.state === 'in_progress' && marked('in_progress'),
-    marked(filters.mark),
     one(filters.siteId),
     one(scope.kind === 'crew' ? scope.userId : filters.crewId),
     scope.kind === 'client' && scope.siteIds,
     one(scope.clientId ?? filters.clientId),
-    marked(filters.flag ?? MARK_OF_FIGURE[filters.figure]),
     one(filters.teamId),
-    states && !states.includes('completed') && marked(...new Set(states)),
     scope.kind === 'teams' && [scope.userId, ...scope.teamIds, ...scope.siteIds],
-  ];
-  return shortestFirst.find((shelves) => shelves?.length > 0 && shelves.length <= MOST_SHELVES) ?? [WHOLE_COMPANY];
+  ].find((ids) => ids?.length > 0 && ids.length <= MOST_OWNERS);
+}
+
+/** Marks of which every visit of the view bears one. */
+function marksFor({ mark, flag, figure, state }) {
+  const single = mark ?? flag ?? MARK_OF_FIGURE[figure];
+  if (single) return [single];
+  return state && !state.includes('completed') ? [...new Set(state.split(','))] : undefined;
+}
+
+function shelvesFor(view) {
+  const [owners, marks] = [ownersFor(view), marksFor(view.filters)];
+  const shelvesOf = (ids) => ids.flatMap((id) => marks.map((mark) => markShelfOf(id, mark)));
+  if (!marks) return owners ?? [WHOLE_COMPANY];
+  if (owners && marks.every((mark) => OWNED_MARKS.includes(mark))) return shelvesOf(owners);
+  return shelvesOf([view.scope.companyId]);
 }
 
 /** Bounds on `sortAt` that hold these dates in every time zone. */

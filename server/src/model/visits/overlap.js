@@ -33,7 +33,7 @@ export async function reviewOverlaps(deps, trx, seq, visit, userId) {
   if (!own.checkIn) return reviewed;
   const without = (list, visitId) => list.filter((entry) => entry.userId !== userId || entry.visitId !== visitId);
 
-  for await (const other of eachVisit(trx, visit.companyId, { mark: 'overlap', crewId: userId })) {
+  for await (const other of eachVisit(trx, visit.companyId, { flag: 'overlap', crewId: userId })) {
     const remaining = without(other.internal.overlaps, visit.id);
     if (remaining.length < other.internal.overlaps.length && !overlaps(own, attendanceOf(other, userId))) {
       await saveVisit(deps, trx, seq, other, withOverlaps(other, remaining));
