@@ -43,7 +43,6 @@ export function mayFilterByFlag(scope, flag) {
   return scope.kind !== 'crew' || flag !== 'held';
 }
 
-/** Takes a visit, a row of visit facts or a schedule. */
 export const managesVisit = (actor, { companyId, siteId, teamIds }) =>
   actor.active &&
   actor.companyId === companyId &&
@@ -61,10 +60,10 @@ export function readsVisit(actor, visit) {
 }
 
 /** Which of the VIEWS this person gets. Starting a Quick Check-In does not unlock a site's notes. */
-export function viewNameFor(actor, visit, quickBy) {
+export function viewNameFor(actor, visit) {
   if (actor.role === 'client') return 'client';
   if (managesVisit(actor, visit)) return 'office';
-  const assigned = quickBy !== actor.userId && visit.crewIds.includes(actor.userId);
+  const assigned = visit.internal.quickBy !== actor.userId && visit.crewIds.includes(actor.userId);
   return assigned || actor.teamSiteIds.has(visit.siteId) ? 'crew' : 'crewWithoutNotes';
 }
 
@@ -85,7 +84,7 @@ export const VIEWS = {
   client: clientView,
 };
 
-export const viewOf = (actor, visit) => VIEWS[viewNameFor(actor, visit, visit.internal.quickBy)](visit);
+export const viewOf = (actor, visit) => VIEWS[viewNameFor(actor, visit)](visit);
 
 /** Sites of the open visits that a person was given, which leaves out their own Quick Check-Ins. */
 export const assignedSiteIds = (db, { userId }) =>

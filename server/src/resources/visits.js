@@ -36,7 +36,7 @@ export const routes = [
     access: 'member',
     summary: 'Read a visit',
     async handler({ deps, actor, params }) {
-      await catchUp(deps, actor.companyId);
+      await catchUp(deps, actor);
       return viewOf(actor, await readableVisit(deps.db.read, actor, params.id));
     },
   },

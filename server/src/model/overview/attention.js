@@ -53,7 +53,7 @@ async function sitesWithoutClient(deps, actor) {
 }
 
 export async function readAttention(deps, actor) {
-  await catchUp(deps, actor.companyId);
+  await catchUp(deps, actor);
   const groups = await Promise.all([
     ...KINDS.map((kind) => visitsOfKind(deps, actor, kind)),
     sitesWithoutClient(deps, actor),

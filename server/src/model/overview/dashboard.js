@@ -35,7 +35,7 @@ export async function readDashboard(deps, actor, query) {
   const now = deps.clock.now();
   const dates = datesOf(query, localDate(now, offsetsAround(actor.company.timeZone, now, 1)));
   const range = { from: dates[0], to: dates.at(-1) };
-  await catchUp(deps, actor.companyId);
+  await catchUp(deps, actor);
   const days = await countByDay(deps.db.read, { scope: scopeOf(actor), filters: { ...query, ...range } });
 
   const total = (name) => days.reduce((sum, day) => sum + Number(day[name]), 0);

@@ -1,14 +1,9 @@
 // A cursor names the scope that its holder had, by an id. The scope is stored, with the key that signs such cursors.
 import { hash, randomBytes } from 'node:crypto';
-import { LRUCache } from 'lru-cache';
 import { scopeOf } from '../../access/visits.js';
+import { cachePerDatabase } from '../../db/cachePerDatabase.js';
 
-const caches = new WeakMap();
-
-function cacheOf(db) {
-  if (!caches.has(db)) caches.set(db, new LRUCache({ maxSize: 4_000_000, sizeCalculation: ({ size }) => size }));
-  return caches.get(db);
-}
+const cacheOf = cachePerDatabase({ maxSize: 4_000_000, sizeCalculation: ({ size }) => size });
 
 /** `{id, scope, signingKey}`, or undefined. */
 export async function storedScope(db, id) {

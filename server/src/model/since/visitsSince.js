@@ -48,7 +48,7 @@ export async function visitsSince(deps, actor, { since, limit, ...given }) {
   const { db } = deps;
   const scope = await currentScope(db, actor);
   const filters = Object.fromEntries(Object.entries({ ...given, cursor: undefined, order: undefined }).sort());
-  const present = { scopeId: scope.id, filters, seq: await catchUp(deps, actor.companyId) };
+  const present = { scopeId: scope.id, filters, seq: await catchUp(deps, actor) };
   const { reset, ...start } = await startOf(db, actor, since, present);
   const { rows, removed, position } = await advance(db, { to: present, ...start }, present, limit);
   return serialiseList(db, actor, rows, {

@@ -11,10 +11,8 @@ const MOST_OWNERS = 24;
 const WHOLE_COMPANY = null;
 const MARK_OF_FIGURE = { adHocCompleted: 'ad_hoc', missed: 'missed', flaggedCheckIns: 'check_in_unverified' };
 
-/** Enough to choose a view of the visit, and to tell whether a cached copy is current. */
-export const ROW = ['id', 'sortAt', 'version', 'companyId', 'siteId', 'crewIds', 'teamIds', 'quickBy'].map(
-  (column) => `visits.${column}`,
-);
+/** Enough to page by, and to tell whether a cached copy is current. */
+export const ROW = ['visits.id', 'visits.sortAt', 'visits.version'];
 
 /** Ids whose shelves, between them, hold every visit of the view. The narrowest that will do. */
 function ownersFor({ scope, filters }) {

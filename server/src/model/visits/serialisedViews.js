@@ -1,36 +1,46 @@
 // Lists are joined from JSON that is kept for each visit, version and view, so a visit is serialised once per change.
-import { LRUCache } from 'lru-cache';
 import { VIEWS, readsVisit, viewNameFor } from '../../access/visits.js';
+import { cachePerDatabase } from '../../db/cachePerDatabase.js';
 import { loadVisits } from './store.js';
 
-const CACHED_BYTES = 24 * 1024 * 1024;
 const [OPENING, COMMA] = ['{"items":[', ','].map((text) => Buffer.from(text));
-const caches = new WeakMap();
 
-function cacheOf(db) {
-  if (!caches.has(db)) {
-    caches.set(db, new LRUCache({ maxSize: CACHED_BYTES, sizeCalculation: ({ json }) => json.length }));
-  }
-  return caches.get(db);
+const cacheOf = cachePerDatabase({
+  maxSize: 16 * 1024 * 1024,
+  sizeCalculation: ({ views }) => Object.values(views).reduce((bytes, json) => bytes + json.length, 500),
+});
+
+function serialiseAndKeep(cache, actor, visit) {
+  const { version, companyId, siteId, crewIds, teamIds } = visit;
+  const view = viewNameFor(actor, visit);
+  const json = Buffer.from(JSON.stringify(VIEWS[view](visit)));
+  const kept = cache.peek(visit.id);
+  const views = { ...(kept?.version === version && kept.views), [view]: json };
+  // With the views goes what viewNameFor needs to choose among them.
+  cache.set(visit.id, {
+    views,
+    version,
+    companyId,
+    siteId,
+    crewIds,
+    teamIds,
+    internal: { quickBy: visit.internal.quickBy },
+  });
+  return json;
 }
 
 async function serialise(db, actor, rows) {
   const cache = cacheOf(db);
-  const found = rows.map((row) => {
-    const cached = cache.get(row.id + viewNameFor(actor, row, row.quickBy));
-    return cached?.version === row.version ? cached.json : null;
+  const found = rows.map(({ id, version }) => {
+    const kept = cache.get(id);
+    return kept?.version === version ? kept.views[viewNameFor(actor, kept)] : undefined;
   });
   const missing = rows.filter((_, index) => !found[index]).map(({ id }) => id);
-  const made = new Map();
-  for (const visit of await loadVisits(db.read, missing)) {
-    // It may have changed hands since its row was read.
-    if (!readsVisit(actor, visit)) continue;
-    const view = viewNameFor(actor, visit, visit.internal.quickBy);
-    const json = Buffer.from(JSON.stringify(VIEWS[view](visit)));
-    cache.set(visit.id + view, { version: visit.version, json });
-    made.set(visit.id, json);
-  }
-  return rows.map((row, index) => found[index] ?? made.get(row.id)).filter(Boolean);
+  if (missing.length === 0) return found;
+  // A visit may have changed hands since its row was read.
+  const visits = (await loadVisits(db.read, missing)).filter((visit) => readsVisit(actor, visit));
+  const made = new Map(visits.map((visit) => [visit.id, serialiseAndKeep(cache, actor, visit)]));
+  return rows.map(({ id }, index) => found[index] ?? made.get(id)).filter(Boolean);
 }
 
 /** The JSON of `{items, ...rest}`, where the items are the visits of these rows as this person may see them. */
