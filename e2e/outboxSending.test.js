@@ -182,6 +182,22 @@ test("a visit that the server keeps failing on does not hold up the next one's c
   assert.deepEqual((await read(nextId)).flags, []);
 });
 
+test('a refused new site holds up only its own visit', async () => {
+  const { phone, visitId } = await (await fieldDay(server)).phoneWithVisit();
+  const site = await phone.work.addSiteHere({ name: 'Back yard', ...AT_THE_SITE });
+  const quickId = await phone.work.startQuickVisit({ siteId: site.id, fix: AT_THE_SITE });
+  // A change of clock keeps the departure out of the arrival's request.
+  phone.skew = -5 * MINUTE;
+  await phone.work.endUnfinished(quickId, 'The gate was locked');
+  await wholeVisit(phone, visitId);
+  phone.faultFor = ({ url }) => url === '/sites' && 'forbidden';
+  await phone.settle();
+  assert.deepEqual(
+    phone.outbox.groups().map(({ id }) => id),
+    [site.id, quickId],
+  );
+});
+
 test('pending work cannot be discarded', async () => {
   const { phone, visitId } = await onSite();
   await phone.setOffline(true);

@@ -1,5 +1,6 @@
 // A phone records a visit offline while something changes on the server. The evidence must survive each change.
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { DAY, HOUR, MINUTE } from '@proof/domain/time/localTime';
 import { PLAZA } from '../server/test/support/records.js';
@@ -89,8 +90,7 @@ test('the site of a Quick Check-In was deleted', async () => {
   const visitId = await day.phone.work.startQuickVisit({ siteId: day.site.id, fix: AT_THE_SITE });
   const photoIds = await finishVisit(day.phone, visitId);
   await handIn(day.phone);
-  if ((await day.read(visitId)).flags.includes('held')) await day.owner.post(`/visits/${visitId}/release`);
-  assert.deepEqual(idsOf((await day.read(visitId)).photos), photoIds.sort());
+  await assertProved({ ...day, visitId }, photoIds);
 });
 
 for (const [change, fields] of [
@@ -108,7 +108,9 @@ for (const [change, fields] of [
 
 test('the template was edited', async () => {
   const day = await offlinePhone();
-  const photoIds = await wholeVisit(day.phone, day.visitId);
+  await day.phone.work.checkIn(day.visitId, AT_THE_SITE);
+  const linked = await shoot(day.phone, day.visitId, { itemId: day.template.items[1].id, pairedWith: randomUUID() });
+  const photoIds = [linked, ...(await finishVisit(day.phone, day.visitId))];
   const items = [{ label: 'Polish the brass', required: true, needsPhoto: true }];
   await day.owner.patch(`/templates/${day.template.id}`, { items });
   await handIn(day.phone);

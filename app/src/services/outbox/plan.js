@@ -36,18 +36,20 @@ const planOf = perLane((lane) => {
   return { batch: leadingBatch(events), uploads, checkIn, departure, edited };
 });
 
-/** `isQueued(id)`, `isDue(item)`, `isFlying(item)` and `goesAlone(item)` describe the moment. Gives runs of items. */
-export function nextBatches(lanes, { flying, isQueued, isDue, isFlying, goesAlone }) {
+/** `queued(id)`, `isDue(item)`, `isFlying(item)` and `goesAlone(item)` describe the moment. Gives runs of items. */
+export function nextBatches(lanes, { flying, queued, isDue, isFlying, goesAlone }) {
   const plans = lanes.map(planOf);
-  const isMoving = (item) => Boolean(item) && (isFlying(item) || isDue(item));
+  const isMoving = (item) => item?.status === 'pending' && (isFlying(item) || isDue(item));
+  const newSiteOf = ({ checkIn }) => checkIn && queued(checkIn.payload.siteId);
   // The server allows one visit in progress a person, so it hears of a departure before the next arrival. A departure
   // that is stuck is not waited for.
-  const leaving = plans.filter(
-    ({ departure, checkIn, batch, edited }) =>
-      departure && !(checkIn && batch.includes(departure)) && (isMoving(batch[0]) || edited.some(isMoving)),
-  );
-  const mustWait = ({ checkIn }) =>
-    checkIn && (isQueued(checkIn.payload.siteId) || leaving.some(({ departure }) => departure.order < checkIn.order));
+  const leaving = plans.filter((plan) => {
+    const { departure, checkIn, batch, edited } = plan;
+    const goesWhole = checkIn && batch.includes(departure);
+    return departure && !goesWhole && [newSiteOf(plan) ?? batch[0], ...edited].some(isMoving);
+  });
+  const mustWait = (plan) =>
+    newSiteOf(plan) || (plan.checkIn && leaving.some(({ departure }) => departure.order < plan.checkIn.order));
 
   const flyingEvents = flying.filter((item) => !isUpload(item));
   const isFree = (item) =>
@@ -64,7 +66,7 @@ export function nextBatches(lanes, { flying, isQueued, isDue, isFlying, goesAlon
     if (uploads.length >= room) break;
     const due = plan.uploads.filter((item) => isDue(item) && !isFlying(item));
     const waiting = plan.uploads.filter((item) => !isMoving(item)).length;
-    uploads.push(...(waiting < MOST_WAITING_UPLOADS ? due : due.filter((item) => item.attempts > 0)));
+    uploads.push(...(waiting < MOST_WAITING_UPLOADS ? due : due.filter((item) => item.tried)));
   }
   return uploads.slice(0, room).map((item) => [item]);
 }

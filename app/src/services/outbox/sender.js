@@ -87,7 +87,7 @@ export function createSender({ queue, deliver, siblings, clock, onChange, onDeli
   const upNext = () =>
     nextBatches(queue.lanes(), {
       flying: [...flights.values()].map(({ item }) => item),
-      isQueued: (id) => Boolean(queue.get(id)),
+      queued: queue.get,
       isFlying: (item) => flights.has(item.id),
       goesAlone: (item) => alone.has(item.id),
       isDue,
