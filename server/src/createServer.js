@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import Fastify from 'fastify';
 import { systemClock } from './clock.js';
 import { localAddress } from './config.js';
@@ -44,6 +45,8 @@ export async function createServer({ config, clock = systemClock, acceptAnyCode 
   await harden(app, { config, routes });
   await readBodies(app);
   await serveWebApp(app, config);
+  // Only for the routes that ask for it, with `options.compress`.
+  await app.register(compress, { global: false });
   addRoutes(app, deps, routes);
 
   return {

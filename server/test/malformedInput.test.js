@@ -95,6 +95,8 @@ function assertHandled({ status, body }, request) {
 }
 
 async function sendSpoiled(rule, spoil, value, kind) {
+  // Slow enough to stay under the limits on sign-in.
+  server.clock.advance(250);
   const area = company.near;
   const context = { server, company, area, person: company.people[kind] };
   const record = rule.usesUp && rule.on !== 'invite' ? await area.make[rule.on]() : undefined;

@@ -90,6 +90,17 @@ test('a manager never changes an owner or makes one, and the last owner stays', 
   assert.deepEqual(together.map(({ status }) => status).sort(), [200, 409]);
 });
 
+test("a deactivated manager's open invites to manage go with them, and those for crew stay", async () => {
+  const owner = await signUpOwner(server);
+  const manager = await addMember(server, owner, { role: 'manager' });
+  for (const role of ['manager', 'crew']) await manager.post('/invites', { email: freshEmail(), role });
+  await owner.patch(`/users/${manager.id}`, { active: false });
+  assert.deepEqual(
+    (await owner.get('/invites?status=pending')).items.map(({ role }) => role),
+    ['crew'],
+  );
+});
+
 test('a deactivated person reads nothing, hands in for seven days, and can be reactivated', async () => {
   const owner = await signUpOwner(server);
   const crew = await addMember(server, owner);

@@ -80,6 +80,13 @@ test('a file as people really save it reads the same as a clean one', async () =
   for (const [name, csv] of Object.entries(spellings)) assert.deepEqual(await counts(csv), [0, 0, 2, []], name);
 });
 
+test('a curly apostrophe does not make a second site, though an accent does', async () => {
+  const fileOf = (name) => lines('name,client,address,Latitude (WGS 84),lng', `${name},Acme,1 Road,1,2`);
+  await send(fileOf("O'Hare Peña"));
+  assert.deepEqual(await counts(fileOf('O’Hare Peña')), [0, 0, 1, []]);
+  assert.deepEqual(await counts(fileOf("O'Hare Pena")), [1, 0, 0, []]);
+});
+
 test('an update keeps what a blank cell does not say, and reaches future visits', async () => {
   await send(CLEAN);
   const [{ id: siteId }] = (await owner.get('/sites')).items;
@@ -162,5 +169,8 @@ test('10,000 rows go in, and 10,001 are refused', async () => {
   await refused(send(lines(HEADER, ...rows)), 413, 'too_many_rows');
   const { created, newClients, newTeams } = (await send(lines(HEADER, ...rows.slice(1)))).body;
   assert.deepEqual([created, newClients.length, newTeams.length], [10_000, 700, 14]);
-  assert.equal((await owner.get('/offline-copy')).sites.length, 10_000);
+  const { body, headers } = await owner.send('GET', '/offline-copy', undefined, {
+    headers: { 'accept-encoding': 'gzip' },
+  });
+  assert.deepEqual([body.sites.length, headers.get('content-encoding')], [10_000, 'gzip']);
 });

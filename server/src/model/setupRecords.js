@@ -11,7 +11,10 @@ export const writeSetup = ({ db }, companyId, work) =>
     return work(trx, seq);
   });
 
-export const named = (name) => (name === undefined ? {} : { name, sortName: fold(name) });
+// Folding can make a name many times longer, and PostgreSQL limits the size of an index entry.
+export const sortNameOf = (name) => fold(name).slice(0, 600).toWellFormed();
+
+export const named = (name) => (name === undefined ? {} : { name, sortName: sortNameOf(name) });
 
 export const newRecord = ({ clock }, companyId, { id = randomUUID(), name }) => ({
   id,

@@ -31,6 +31,7 @@ export const routes = [
     summary: 'The sites and templates that a phone keeps, or their changes since its last copy',
     access: 'staff',
     query: record({ since: text(100) }),
+    options: { compress: {} },
     handler: ({ deps, actor, query }) => readOfflineCopy(deps, actor, query.since),
   },
   {

@@ -9,8 +9,6 @@ import { afterCompanyChange } from '../visits/followSetup.js';
 import { logoUrlOf } from './logoUrl.js';
 import { offsetsOf } from './offsets.js';
 
-export { loadCompany };
-
 const DEFAULTS = { brandColor: '#003F75', defaultRadiusM: RADIUS_M.initial, language: 'en', crewSeeAllSites: 1 };
 
 const settingColumns = ({ crewSeeAllSites, ...settings }) =>

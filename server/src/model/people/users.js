@@ -36,6 +36,17 @@ export const revokeInvitesWhere = (trx, columns) =>
 
 const isActiveOwner = ({ role, active }) => role === 'owner' && active === 1;
 
+const mayHaveLostReach = (before, after) =>
+  !isActiveOwner(after) && ['active', 'role', 'managesTeamIds'].some((column) => before[column] !== after[column]);
+
+/** An open invite must not be a way back to access that has just been taken away. */
+async function revokeWaysBack(trx, before, after) {
+  const { id, companyId, email } = after;
+  if (after.active !== before.active) await revokeInvitesWhere(trx, { companyId, email });
+  if (!mayHaveLostReach(before, after)) return;
+  for (const role of ['owner', 'manager']) await revokeInvitesWhere(trx, { companyId, createdBy: id, role });
+}
+
 export const changeUser = (deps, actor, id, changes) =>
   writeSetup(deps, actor.companyId, async (trx, seq) => {
     const before = await findIn(visibleUsers(trx, actor), id);
@@ -51,9 +62,7 @@ export const changeUser = (deps, actor, id, changes) =>
 
     const after = await saveUser(deps, trx, seq, before, columns);
     await setTeamsOfUser(deps, trx, seq, id, grant.teamIds);
-    // An invite sent while they were away must not let them back in after a later deactivation.
-    if (after.active !== before.active)
-      await revokeInvitesWhere(trx, { companyId: after.companyId, email: after.email });
+    await revokeWaysBack(trx, before, after);
     return presentUser(trx, actor, after);
   });
 

@@ -14,8 +14,8 @@ const siteRow = record({
   team: text(LONGEST.name),
 });
 
-/** Names match whatever their case and spacing. Accents count, since Peña and Pena may be two clients. */
-export const nameKey = (name) => name.toLowerCase().replace(/\s+/g, ' ');
+/** Names match whatever their case, spacing and style of apostrophe. Accents count, since Peña and Pena may be two clients. */
+export const nameKey = (name) => name.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').replace(/[‘’]/g, "'");
 export const siteKey = (clientName, name) => `${nameKey(clientName)}\n${nameKey(name)}`;
 
 export function rowError(row, problem, field) {
@@ -27,6 +27,7 @@ export function rowError(row, problem, field) {
 const plainDegrees = (cell) =>
   cell
     ?.slice(0, 50)
+    .normalize('NFKC')
     .replace(/^'|\s*°/g, '')
     .replace(/^([\d.,]+)\s*[NE]$/i, '$1')
     .replace(/^([\d.,]+)\s*[SWO]$/i, '-$1');

@@ -35,10 +35,14 @@ const HEADINGS = {
   timeZone: ['time zone', 'tz', 'zona horaria'],
 };
 
-const squeezed = (heading) => fold(heading).replace(/[^\p{L}\p{N}]/gu, '');
+// "Time_Zone" is "time zone", and "Latitude (WGS 84)" is "latitude". But "Radius (ft)" is not "radius".
+const squeezed = (heading) =>
+  fold(heading).replace(/\((wgs ?84|deg|degrees|dd|optional|required)\)|[^\p{L}\p{N}]/gu, '');
+
+const COLUMN_NAMES = { lat: 'latitude', lng: 'longitude', radiusM: 'radius', timeZone: 'time zone' };
 
 /** The column's name as the manual gives it. */
-export const columnName = (field) => ({ name: 'name', client: 'client' })[field] ?? HEADINGS[field][0];
+export const columnName = (field) => COLUMN_NAMES[field] ?? field;
 
 /** Reads a row as a header: `{field: [positions]}`, with more than one position where a heading is repeated. */
 export function columnsIn(cells) {

@@ -1,6 +1,7 @@
 import { fold } from '@proof/domain/text/fold';
 import { visibleClients, visibleSites, visibleTeams } from '../../access/setup.js';
 import { inBatches } from '../../db/batches.js';
+import { sortNameOf } from '../setupRecords.js';
 import { loadLinks, TEAMS_OF_SITE } from '../teams/links.js';
 import { nameKey, rowError, siteKey } from './checkRows.js';
 
@@ -8,7 +9,7 @@ const FIELDS = ['address', 'lat', 'lng', 'radiusM', 'notes', 'timeZone'];
 
 async function rowsNamed(select, names) {
   const rows = [];
-  for (const batch of inBatches([...new Set(names.map(fold))])) {
+  for (const batch of inBatches([...new Set(names.map(sortNameOf))])) {
     rows.push(...(await select.selectAll().where('sortName', 'in', batch).execute()));
   }
   return rows;

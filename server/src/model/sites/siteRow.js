@@ -1,5 +1,5 @@
 import { fold } from '@proof/domain/text/fold';
-import { newRecord } from '../setupRecords.js';
+import { newRecord, sortNameOf } from '../setupRecords.js';
 
 const radians = (degrees) => (degrees * Math.PI) / 180;
 
@@ -12,7 +12,7 @@ export const unitVector = ({ lat, lng }) => ({
 
 /** The columns that are worked out from a site's own fields, for sorting and searching. */
 export const siteColumns = (site) => ({
-  sortName: fold(site.name),
+  sortName: sortNameOf(site.name),
   searchText: fold(`${site.name} ${site.address}`),
   ...unitVector(site),
 });
