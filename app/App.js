@@ -6,6 +6,7 @@ import ToastHost from './src/components/organisms/ToastHost';
 import ConfirmProvider from './src/context/ConfirmProvider';
 import SessionProvider from './src/context/SessionProvider';
 import { theme } from './src/core/theme';
+import ScreenBoundary from './src/navigation/ScreenBoundary';
 import SessionGate from './src/navigation/SessionGate';
 import { layout } from './src/styles/layout';
 
@@ -16,7 +17,9 @@ export default function App() {
         <ConfirmProvider>
           <SessionProvider>
             <KeyboardAvoidingView behavior="padding" style={layout.page}>
-              <SessionGate />
+              <ScreenBoundary>
+                <SessionGate />
+              </ScreenBoundary>
             </KeyboardAvoidingView>
           </SessionProvider>
         </ConfirmProvider>

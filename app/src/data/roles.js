@@ -6,5 +6,8 @@ export const EVERYONE = [...STAFF, ...CLIENTS];
 
 export const isManager = (user) => MANAGERS.includes(user.role);
 
+/** Only an owner may change an owner, or an invite to become one. */
+export const mayChange = (user, { role }) => role !== 'owner' || user.role === 'owner';
+
 /** A manager who is limited to some teams. */
 export const isLimited = (user) => user.role === 'manager' && Array.isArray(user.managesTeamIds);

@@ -14,6 +14,8 @@ export function problemText(problem, fallback = t('errors.problems.invalid')) {
 /** Any failure, in the user's language where its code is known. */
 export function errorText(error) {
   if (error?.network) return t('errors.network');
+  const [problem] = Object.values(error?.problems ?? {});
+  if (error?.code === 'invalid' && problem) return problemText(problem, error.message);
   const keys = AREAS_WITH_CODES.map((area) => `${area}.codes.${error?.code}`);
   return t(keys, { defaultValue: '' }) || (error?.status < 500 && error.message) || t('errors.unexpected');
 }

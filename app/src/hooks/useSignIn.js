@@ -1,10 +1,12 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { serverUrlOf } from '../helpers/serverUrl';
 import { host } from '../services/device/host';
 import { useSession } from './useSession';
 
 /** The two steps of signing in. `request` is what was typed in the first, and `sent` whether its code is out. */
 export function useSignIn() {
+  const { language } = useTranslation().i18n;
   const { serverUrl, expiredEmail, sendCode, signIn } = useSession();
   const [request, setRequest] = useState({ server: serverUrl ?? host.defaultServerUrl(), email: expiredEmail ?? '' });
   const [sent, setSent] = useState(false);
@@ -14,7 +16,7 @@ export function useSignIn() {
     expired: Boolean(expiredEmail),
     asksForServer: host.asksForServer,
     async send({ server, email }) {
-      await sendCode(serverUrlOf(server), email);
+      await sendCode(serverUrlOf(server), email, language);
       setRequest({ server, email: email.trim() });
       setSent(true);
     },

@@ -6,7 +6,6 @@ import LoadingState from '../components/molecules/LoadingState';
 import { brandedTheme, palette, theme } from '../core/theme';
 import { useSession } from '../hooks/useSession';
 import { linkingFor, stateWith } from './linking';
-import ScreenBoundary from './ScreenBoundary';
 import ScreenStack from './ScreenStack';
 import { screenPlan } from './screenTable';
 
@@ -39,11 +38,9 @@ export default function AppNavigator() {
         documentTitle={{ formatter: (options) => [options?.title, owner].filter(Boolean).join(' · ') }}
       >
         {plan.menu.length > 0 ? (
-          <ScreenBoundary>
-            <Suspense fallback={<LoadingState />}>
-              <StaffDrawer plan={plan} />
-            </Suspense>
-          </ScreenBoundary>
+          <Suspense fallback={<LoadingState />}>
+            <StaffDrawer plan={plan} />
+          </Suspense>
         ) : (
           <ScreenStack plan={plan} />
         )}

@@ -1,11 +1,14 @@
-import { useCallback, useEffect } from 'react';
+import { Suspense, lazy, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import LoadingState from '../components/molecules/LoadingState';
 import { WorkspaceProvider } from '../context/WorkspaceProvider';
+import { STAFF } from '../data/roles';
 import { useSession } from '../hooks/useSession';
 import StartFailure from '../screens/Auth/StartFailure';
 import { host } from '../services/device/host';
 import AppNavigator from './AppNavigator';
+
+const Workshops = lazy(() => import('./Workshops'));
 
 /** Opens the workspace of whoever is signed in, and starts the screens afresh when that changes. */
 export default function SessionGate() {
@@ -18,6 +21,11 @@ export default function SessionGate() {
   if (!user) return <AppNavigator key={status} />;
   return (
     <WorkspaceProvider key={`${user.id} ${token}`} {...{ serverUrl, token, user, company, deactivated, onMe }}>
+      {STAFF.includes(user.role) && (
+        <Suspense>
+          <Workshops />
+        </Suspense>
+      )}
       <AppNavigator key={`${status} ${user.role}`} />
     </WorkspaceProvider>
   );

@@ -14,22 +14,20 @@ export default function StaffDrawer({ plan }) {
   const { t } = useTranslation();
   const wide = useWideScreen();
   return (
-    <>
-      <Drawer.Navigator
-        drawerContent={(props) => <DrawerMenu {...props} plan={plan} permanent={wide} />}
-        screenOptions={{
-          headerShown: false,
-          drawerType: wide ? 'permanent' : 'front',
-          drawerStyle: styles.drawer,
-          overlayColor: palette.scrim,
-          overlayAccessibilityLabel: t('common.closeMenu'),
-          // The edge swipe belongs to Back.
-          swipeEdgeWidth: 0,
-        }}
-      >
-        <Drawer.Screen name={PAGES}>{() => <ScreenStack plan={plan} />}</Drawer.Screen>
-      </Drawer.Navigator>
-    </>
+    <Drawer.Navigator
+      drawerContent={(props) => <DrawerMenu {...props} plan={plan} permanent={wide} />}
+      screenOptions={{
+        headerShown: false,
+        drawerType: wide ? 'permanent' : 'front',
+        drawerStyle: styles.drawer,
+        overlayColor: palette.scrim,
+        overlayAccessibilityLabel: t('common.closeMenu'),
+        // The edge swipe belongs to Back.
+        swipeEdgeWidth: 0,
+      }}
+    >
+      <Drawer.Screen name={PAGES}>{() => <ScreenStack plan={plan} />}</Drawer.Screen>
+    </Drawer.Navigator>
   );
 }
 

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { palette, radius } from '../../core/theme';
 import FieldNote from './FieldNote';
 
-export default function OutlinedField({ label, error, hint, style, ...rest }) {
+function OutlinedField({ label, error, hint, style, ...rest }) {
   return (
     <View style={style}>
       <TextInput
@@ -22,6 +23,9 @@ export default function OutlinedField({ label, error, hint, style, ...rest }) {
     </View>
   );
 }
+
+// A long form draws many of these, and changes one at a time.
+export default memo(OutlinedField);
 
 const styles = StyleSheet.create({
   input: { backgroundColor: palette.white },

@@ -7,7 +7,7 @@ import FormOutcome from './FormOutcome';
 import FormRoot from './FormRoot';
 
 /** Cancel closes it at once. The Back button and the Escape key are pressed by habit, so they ask first. */
-export default function FormDialog({ title, onDismiss, children, onSaved, submitLabel, ...form }) {
+export default function FormDialog({ title, onDismiss, children, onSaved, submitLabel, submitKind, ...form }) {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   return (
@@ -15,11 +15,12 @@ export default function FormDialog({ title, onDismiss, children, onSaved, submit
       {(formik) => (
         <DialogBox
           title={title}
-          onDismiss={formik.dirty ? () => setAsking(true) : onDismiss}
+          onDismiss={formik.dirty ? () => setAsking(true) : () => onDismiss()}
           actions={
             <>
-              <ActionButton kind="plain" label={t('common.cancel')} onPress={onDismiss} />
+              <ActionButton kind="plain" label={t('common.cancel')} onPress={() => onDismiss()} />
               <ActionButton
+                kind={submitKind}
                 label={submitLabel ?? t('common.save')}
                 loading={formik.isSubmitting}
                 onPress={formik.submitForm}

@@ -1,4 +1,4 @@
-import { createContext, useState } from 'react';
+import { createContext, useEffect, useEffectEvent, useState } from 'react';
 import { FormikProvider, useFormik } from 'formik';
 import { validate } from '@proof/domain/schemas/validate';
 import { errorText, fieldTexts } from '../../helpers/errorText';
@@ -6,26 +6,41 @@ import { errorText, fieldTexts } from '../../helpers/errorText';
 /** The paths of the fields on screen, so that a problem with no field of its own can be shown elsewhere. */
 export const ShownFields = createContext(null);
 
-const findProblems = (schema, body) => (schema ? fieldTexts(validate(schema, body)) : {});
+const changesIn = (body, before) =>
+  Object.fromEntries(
+    Object.entries(body).filter(([key, value]) => JSON.stringify(value) !== JSON.stringify(before[key])),
+  );
 
-/** Formik, with errors as translated text by path, and a refused save kept in `status.refusal`. */
+/**
+ * Formik, with errors as translated text by path, and a refused save kept in `status.refusal`.
+ * `onSubmit` gets the whole body and then only what changed, so that an edit need not undo a colleague's.
+ */
 export default function FormRoot({ initialValues, schema, toBody = (values) => values, onSubmit, children }) {
   const [shown] = useState(() => new Set());
-  const [startingValues] = useState(initialValues);
   const formik = useFormik({
-    initialValues: startingValues,
+    initialValues,
     initialStatus: {},
-    validate: (values) => findProblems(schema, toBody(values)),
+    validate: (values) => (schema ? fieldTexts(validate(schema, toBody(values))) : {}),
     async onSubmit(values, { resetForm, setStatus }) {
       setStatus({});
       try {
-        const result = await onSubmit(toBody(values));
+        const body = toBody(values);
+        const result = await onSubmit(body, changesIn(body, toBody(formik.initialValues)));
         resetForm({ values, status: { saved: { result } } });
       } catch (error) {
         setStatus({ refusal: { values, text: errorText(error), fields: fieldTexts(error) } });
       }
     },
   });
+
+  // A form often opens on a cached record. It takes the fresh one, unless something has been typed.
+  const given = JSON.stringify(initialValues);
+  const follow = useEffectEvent(() => {
+    const outdated = given !== JSON.stringify(formik.initialValues);
+    if (outdated && !formik.dirty && !formik.isSubmitting) formik.resetForm({ values: initialValues, status: {} });
+  });
+  useEffect(() => follow(), [given]);
+
   return (
     <FormikProvider value={formik}>
       <ShownFields value={shown}>{children(formik)}</ShownFields>

@@ -3,7 +3,7 @@ import PickerField from '../atoms/PickerField';
 import ChoiceSheet from '../organisms/ChoiceSheet';
 import { useFormField } from './useFormField';
 
-export default function SelectField({ name, label, hint, options, emptyLabel }) {
+export default function SelectField({ name, label, hint, options, emptyLabel, onChange }) {
   const { value, error, setValue } = useFormField(name);
   const [open, setOpen] = useState(false);
   const choices = useMemo(
@@ -15,7 +15,13 @@ export default function SelectField({ name, label, hint, options, emptyLabel }) 
     <>
       <PickerField {...{ label, text, error, hint }} onPress={() => setOpen(true)} />
       {open && (
-        <ChoiceSheet title={label} options={choices} value={value} onChange={setValue} onClose={() => setOpen(false)} />
+        <ChoiceSheet
+          title={label}
+          options={choices}
+          value={value}
+          onChange={onChange ?? setValue}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

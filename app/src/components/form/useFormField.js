@@ -1,4 +1,4 @@
-import { use, useEffect } from 'react';
+import { use, useCallback, useEffect } from 'react';
 import { getIn, useFormikContext } from 'formik';
 import { ShownFields } from './FormRoot';
 
@@ -16,7 +16,7 @@ export function useFormField(name) {
   return {
     value,
     error: (submitCount > 0 && errors[name]) || refused || undefined,
-    setValue: (next) => setFieldValue(name, next),
+    setValue: useCallback((next) => setFieldValue(name, next), [name, setFieldValue]),
     submit: submitForm,
   };
 }

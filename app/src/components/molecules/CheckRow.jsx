@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple, useTheme } from 'react-native-paper';
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
@@ -6,15 +7,7 @@ import { layout } from '../../styles/layout';
 import Caption from '../atoms/Caption';
 import Glyph from '../atoms/Glyph';
 
-export default function CheckRow({
-  label,
-  detail,
-  checked,
-  onChange,
-  disabled,
-  kind = 'checkbox',
-  accessibilityLabel,
-}) {
+function CheckRow({ label, detail, checked, onChange, disabled, kind = 'checkbox', accessibilityLabel }) {
   const { primary } = useTheme().colors;
   return (
     <TouchableRipple
@@ -35,7 +28,7 @@ export default function CheckRow({
         >
           {checked ? <Glyph icon={faCheck} size={14} color={palette.white} /> : null}
         </View>
-        <View style={layout.fill}>
+        <View style={styles.texts}>
           <Text variant="bodyLarge">{label}</Text>
           {Boolean(detail) && <Caption>{detail}</Caption>}
         </View>
@@ -43,6 +36,9 @@ export default function CheckRow({
     </TouchableRipple>
   );
 }
+
+// A long form draws many of these, and changes one at a time.
+export default memo(CheckRow);
 
 const styles = StyleSheet.create({
   row: { minHeight: size.target, paddingVertical: space.sm, paddingHorizontal: space.xs },
@@ -55,6 +51,7 @@ const styles = StyleSheet.create({
     borderColor: palette.outline,
     borderRadius: 4,
   },
+  texts: { flexShrink: 1 },
   round: { borderRadius: radius.pill },
   disabled: { opacity: 0.4 },
 });

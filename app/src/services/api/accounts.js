@@ -6,7 +6,7 @@ const over = ({ serverUrl, token }) => ({ baseURL: serverUrl, headers: { Authori
 const post = async (connection, path, body = {}) => (await http.post(path, body, over(connection))).data;
 
 export const accountsApi = {
-  sendCode: (serverUrl, email) => post({ serverUrl }, '/auth/start', { email }),
+  sendCode: (serverUrl, email, language) => post({ serverUrl }, '/auth/start', { email, language }),
   verify: (serverUrl, email, code) => post({ serverUrl }, '/auth/verify', { email, code }),
   me: async (connection) => (await http.get('/me', over(connection))).data,
   signOut: (connection) => post(connection, '/auth/sign-out'),

@@ -7,12 +7,12 @@ import { loadSession, storeConnection, storeProfile } from './storedSession';
 // For work that nobody waits on. A stale profile is read again at the next start, and an unused token expires.
 const ignore = () => {};
 
-async function fetchMe(connection, previous) {
+async function fetchMe(connection) {
   try {
     return await accountsApi.me(connection);
   } catch (error) {
     if (error.code !== 'account_deactivated') throw error;
-    return { user: previous?.user, company: previous?.company, ...error.details, deactivated: true };
+    return { ...error.details, deactivated: true };
   }
 }
 
@@ -50,8 +50,8 @@ export function createSession() {
   }
 
   async function refresh() {
-    const { token, me } = state;
-    if (token) takeMe(await fetchMe(state, me), token);
+    const { token } = state;
+    if (token) takeMe(await fetchMe(state), token);
   }
 
   async function restore() {
@@ -67,7 +67,7 @@ export function createSession() {
 
   function onFailure({ status, code, details }) {
     if (status === 401) leave({ startsOver: false, expiredEmail: state.me?.email }).catch(ignore);
-    if (code === 'account_deactivated') takeMe({ ...state.me, ...details, deactivated: true }, state.token);
+    if (code === 'account_deactivated') takeMe({ ...details, deactivated: true }, state.token);
   }
 
   const tokenFor = async (companyId) => ({ ...state, ...(await accountsApi.switchTo(state, companyId)) });

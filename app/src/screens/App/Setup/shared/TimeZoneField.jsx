@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+import { useField } from 'formik';
+import { useTranslation } from 'react-i18next';
+import zones from '@vvo/tzdb/raw-time-zones.json';
+import SelectField from '../../../../components/form/SelectField';
+
+const readable = (name) => name.replaceAll('_', ' ');
+
+// A phone's JavaScript engine cannot list its zones. The cities let people search for the place that they know.
+const OPTIONS = zones.map(({ name, countryName, mainCities }) => ({
+  value: name,
+  label: readable(name),
+  detail: `${countryName}: ${mainCities.join(', ')}`,
+}));
+
+export default function TimeZoneField(props) {
+  const { t } = useTranslation();
+  const [, { initialValue: stored }] = useField('timeZone');
+  const options = useMemo(
+    () =>
+      !stored || OPTIONS.some(({ value }) => value === stored)
+        ? OPTIONS
+        : [{ value: stored, label: readable(stored) }, ...OPTIONS],
+    [stored],
+  );
+  return <SelectField name="timeZone" label={t('setup.timeZone')} options={options} {...props} />;
+}

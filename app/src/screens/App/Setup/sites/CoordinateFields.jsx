@@ -1,0 +1,53 @@
+import { Platform, StyleSheet, View } from 'react-native';
+import { useFormikContext } from 'formik';
+import { useTranslation } from 'react-i18next';
+import { newSite } from '@proof/domain/schemas/site';
+import { validate } from '@proof/domain/schemas/validate';
+import FieldNote from '../../../../components/atoms/FieldNote';
+import TextField from '../../../../components/form/TextField';
+import { space } from '../../../../core/theme';
+import { coordinatePair } from '../../../../helpers/coordinatePair';
+import SiteMap from '../../../../services/device/views/SiteMap';
+
+const pinSchema = newSite.pick(['lat', 'lng', 'radiusM']);
+
+// An iPhone's decimal keypad has no minus sign.
+const KEYPAD = Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric', default: 'default' });
+
+export default function CoordinateFields({ onType }) {
+  const { t } = useTranslation();
+  const { values } = useFormikContext();
+  const pin = validate(pinSchema, values).value;
+
+  // A pair is split when it is pasted, or once it has been typed to the end.
+  const field = (name) => ({
+    name,
+    keyboardType: KEYPAD,
+    autoCorrect: false,
+    style: styles.field,
+    onChangeText: (typed) => onType((!isOneKey(values[name], typed) && coordinatePair(typed)) || { [name]: typed }),
+    onBlur: () => coordinatePair(values[name]) && onType(coordinatePair(values[name])),
+  });
+
+  return (
+    <>
+      <View>
+        <View style={styles.row}>
+          <TextField label={t('setup.place.lat')} {...field('lat')} />
+          <TextField label={t('setup.place.lng')} {...field('lng')} />
+        </View>
+        <FieldNote hint={t('setup.place.coordinatesHint')} />
+      </View>
+      {pin && (
+        <SiteMap pins={[{ lat: pin.lat, lng: pin.lng, label: values.name }]} radiusM={pin.radiusM} fallback={null} />
+      )}
+    </>
+  );
+}
+
+const isOneKey = (before, after) => Math.abs(after.length - before.length) === 1;
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  field: { flexGrow: 1, flexBasis: 130 },
+});

@@ -1,0 +1,5 @@
+import { createPicker } from '../support/pickedFile';
+
+export const fakeDocuments = createPicker();
+export const getDocumentAsync = fakeDocuments.pick;
+export const resetFake = fakeDocuments.reset;
