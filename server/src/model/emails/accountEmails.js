@@ -10,7 +10,7 @@ const page = (language, intro, centrepiece, note) =>
       <div style="max-width:480px;margin:0 auto">
         <p>${intro}</p>
         <p style="margin:28px 0">${centrepiece}</p>
-        <p style="font-size:14px;color:#414757">${note}</p>
+        <p style="font-size:14px;color:#4A5060">${note}</p>
       </div>
     </body>
     </html>`);
