@@ -17,7 +17,11 @@ export function errorText(error) {
   const [problem] = Object.values(error?.problems ?? {});
   if (error?.code === 'invalid' && problem) return problemText(problem, error.message);
   const keys = AREAS_WITH_CODES.map((area) => `${area}.codes.${error?.code}`);
-  return t(keys, { defaultValue: '' }) || (error?.status < 500 && error.message) || t('errors.unexpected');
+  return (
+    t(keys, { replace: error?.details, defaultValue: '' }) ||
+    (error?.status < 500 && error.message) ||
+    t('errors.unexpected')
+  );
 }
 
 /** What the server said of each field, by the field's path. */

@@ -14,6 +14,7 @@ export const useTeams = () => useCachedQuery(['teams'], () => teamsApi.all());
 export const useTemplates = () => useCachedQuery(['templates'], () => templatesApi.all());
 export const useInvites = () => useCachedQuery(['invites'], () => invitesApi.all({ status: 'pending' }));
 
+export const useSite = (id) => useCachedQuery(['site', id], () => sitesApi.get(id));
 export const useClientSites = (clientId) =>
   useCachedQuery(['sites', clientId], () => sitesApi.all({ clientId }), { enabled: Boolean(clientId), persist: false });
 

@@ -6,8 +6,16 @@ import FieldNote from './FieldNote';
 import Glyph from './Glyph';
 
 /** Looks like an outlined input, and opens a picker. */
-export default function PickerField({ label, text, icon = faChevronDown, error, hint, onPress }) {
-  const ink = { color: error ? tones.danger.strong : palette.slate };
+export default function PickerField({
+  label,
+  text,
+  icon = faChevronDown,
+  error,
+  invalid = Boolean(error),
+  hint,
+  onPress,
+}) {
+  const ink = { color: invalid ? tones.danger.strong : palette.slate };
   return (
     <View>
       <TouchableRipple
@@ -15,7 +23,7 @@ export default function PickerField({ label, text, icon = faChevronDown, error, 
         role="button"
         accessibilityLabel={text ? `${label}: ${text}` : label}
         onPress={onPress}
-        style={[styles.box, Boolean(error) && styles.invalid]}
+        style={[styles.box, invalid && styles.invalid]}
       >
         <View style={styles.row}>
           <View style={styles.texts}>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import { space } from '../../core/theme';
-import MomentInput from '../../services/device/views/MomentInput';
+import MomentInput from '../molecules/MomentInput';
 import { layout } from '../../styles/layout';
 import GlyphButton from '../atoms/GlyphButton';
 import { useFormField } from './useFormField';

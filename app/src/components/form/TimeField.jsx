@@ -1,4 +1,4 @@
-import MomentInput from '../../services/device/views/MomentInput';
+import MomentInput from '../molecules/MomentInput';
 import { useFormField } from './useFormField';
 
 export default function TimeField({ name, label, hint }) {

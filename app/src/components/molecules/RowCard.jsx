@@ -9,6 +9,7 @@ export default function RowCard(props) {
   const { title, lines = [], badge, corner, tone, tinted, selected, leading, actions, children } = props;
   const { onPress, onLongPress, accessibilityLabel } = props;
   const { primary } = useTheme().colors;
+  const selectable = typeof selected === 'boolean';
   const content = (
     <View style={[layout.row, styles.content]}>
       {leading}
@@ -38,7 +39,11 @@ export default function RowCard(props) {
       <View style={[styles.strip, { backgroundColor: tone?.mark ?? primary }]} />
       <View style={layout.fill}>
         {onPress ? (
-          <TouchableRipple role="button" {...{ onPress, onLongPress, accessibilityLabel }}>
+          <TouchableRipple
+            role={selectable ? 'checkbox' : 'button'}
+            aria-checked={selectable ? selected : undefined}
+            {...{ onPress, onLongPress, accessibilityLabel }}
+          >
             {content}
           </TouchableRipple>
         ) : (

@@ -1,7 +1,10 @@
 import { useState } from 'react';
 import { sitesApi } from '../../services/api/sites';
-import { pickCsv } from '../../services/device/pickCsv';
+import { pickFile } from '../../services/device/pickFile';
 import { useRefreshAll } from '../useRefreshAll';
+
+// Phones and spreadsheets give CSV files too many types to filter by them.
+const ANY_TYPE = '*/*';
 
 /** A file is previewed as soon as it is chosen. `outcome` is the server's answer, to the preview or the import. */
 export function useSiteImport() {
@@ -21,7 +24,7 @@ export function useSiteImport() {
   return {
     ...state,
     choose: () =>
-      pickCsv().then(
+      pickFile(ANY_TYPE).then(
         (file) => file && send(file, true),
         (error) => setState({ error }),
       ),

@@ -11,6 +11,12 @@ export const http = createHttp({
   },
 });
 
+// A Wi-Fi sign-in page answers any address with HTML and a 200. That is a failed connection, not data.
+http.interceptors.response.use((response) => {
+  if (!response.headers['content-type']?.startsWith('text/html')) return response;
+  throw Object.assign(new Error('Something other than the server answered'), { network: true });
+});
+
 export function connect({ serverUrl, token }) {
   sessionToken = token;
   http.defaults.baseURL = serverUrl;

@@ -8,9 +8,9 @@ export const sitesApi = {
   ...collection('/sites'),
   geocode: async (address) => (await http.post('/geocode', { address })).data,
 
-  /** `bytes` is an ArrayBuffer. Decoding it here would garble a file that the server should refuse. */
+  /** Takes the file's bytes. Decoding them here would garble a file that the server should refuse. */
   async importCsv(bytes, { dryRun }) {
     const request = { params: { dryRun }, headers: { 'Content-Type': 'text/csv' }, timeout: IMPORT_TIMEOUT_MS };
-    return (await http.post('/sites/import', bytes, request)).data;
+    return (await http.post('/sites/import', Uint8Array.from(bytes).buffer, request)).data;
   },
 };

@@ -66,7 +66,8 @@ export function createSession() {
   }
 
   function onFailure({ status, code, details }) {
-    if (status === 401) leave({ startsOver: false, expiredEmail: state.me?.email }).catch(ignore);
+    // A Wi-Fi sign-in page or a proxy can answer 401 too, but not with the server's code.
+    if (status === 401 && code) leave({ startsOver: false, expiredEmail: state.me?.email }).catch(ignore);
     if (code === 'account_deactivated') takeMe({ ...details, deactivated: true }, state.token);
   }
 

@@ -8,7 +8,7 @@ const companyWide = (...details) => ({ ...screen(...details), wholeCompany: true
 export const screens = [
   screen('Sites', 'sites', 'sites.title', () => import('./sites/SitesScreen')),
   screen('SiteEditor', 'sites/edit/:id?', 'sites.one', () => import('./sites/SiteEditorScreen')),
-  screen('SiteImport', 'sites/import', 'import.title', () => import('./sites/SiteImportScreen')),
+  companyWide('SiteImport', 'sites/import', 'import.title', () => import('./sites/SiteImportScreen')),
   screen('Crew', 'crew', 'crew.title', () => import('./crew/CrewScreen')),
   screen('Teams', 'teams', 'teams.title', () => import('./teams/TeamsScreen')),
   companyWide('MemberEditor', 'crew/:id', 'crew.one', () => import('./crew/MemberEditorScreen')),

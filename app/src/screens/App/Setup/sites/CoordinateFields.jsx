@@ -5,9 +5,9 @@ import { newSite } from '@proof/domain/schemas/site';
 import { validate } from '@proof/domain/schemas/validate';
 import FieldNote from '../../../../components/atoms/FieldNote';
 import TextField from '../../../../components/form/TextField';
+import PinMap from '../../../../components/organisms/PinMap';
 import { space } from '../../../../core/theme';
 import { coordinatePair } from '../../../../helpers/coordinatePair';
-import SiteMap from '../../../../services/device/views/SiteMap';
 
 const pinSchema = newSite.pick(['lat', 'lng', 'radiusM']);
 
@@ -39,7 +39,7 @@ export default function CoordinateFields({ onType }) {
         <FieldNote hint={t('setup.place.coordinatesHint')} />
       </View>
       {pin && (
-        <SiteMap pins={[{ lat: pin.lat, lng: pin.lng, label: values.name }]} radiusM={pin.radiusM} fallback={null} />
+        <PinMap pins={[{ lat: pin.lat, lng: pin.lng, label: values.name }]} radiusM={pin.radiusM} fallback={null} />
       )}
     </>
   );

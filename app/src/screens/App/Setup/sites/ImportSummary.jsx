@@ -8,7 +8,10 @@ import SectionCard from '../../../../components/molecules/SectionCard';
 import { tones } from '../../../../core/theme';
 import { someNames } from '../../../../helpers/someNames';
 
-export default function ImportSummary({ outcome: { created, updated, unchanged, errors, newClients }, imported }) {
+export default function ImportSummary({
+  outcome: { created, updated, unchanged, errors, newClients, newTeams },
+  imported,
+}) {
   const { t } = useTranslation();
   const counts = { created, updated, unchanged, skipped: errors.length };
   return (
@@ -28,6 +31,9 @@ export default function ImportSummary({ outcome: { created, updated, unchanged, 
         >
           <Caption>{t('setup.import.newClientsHint')}</Caption>
         </Notice>
+      )}
+      {newTeams.length > 0 && (
+        <Notice title={t('setup.import.newTeams', { count: newTeams.length })} message={someNames(newTeams)} />
       )}
     </SectionCard>
   );

@@ -34,7 +34,7 @@ export default function SitePlaceFields({ geocoding }) {
     lookUp(address);
   }
   // A position that came from somewhere else is only ever replaced on request.
-  const findIfUnplaced = () => geocoding && address && unplaced && !lookup && !locating && findAddress();
+  const findIfUnplaced = () => geocoding && address && unplaced && !lookup && !locating && lookUp(address);
   const onSubmitted = useEffectEvent(findIfUnplaced);
   useEffect(() => {
     if (submitCount > 0) onSubmitted();

@@ -15,8 +15,10 @@ import RowCard from '../../../../components/molecules/RowCard';
 import SearchBox from '../../../../components/molecules/SearchBox';
 import CardList from '../../../../components/organisms/CardList';
 import { tones } from '../../../../core/theme';
+import { isLimited } from '../../../../data/roles';
 import { asOptions } from '../../../../helpers/asOptions';
 import { useDebounced } from '../../../../hooks/useDebounced';
+import { useSession } from '../../../../hooks/useSession';
 import { useClients, useSitePages, useTeams } from '../../../../hooks/useSetupLists';
 
 export default function SitesScreen({ navigation }) {
@@ -29,6 +31,7 @@ export default function SitesScreen({ navigation }) {
   const clients = asOptions(useClients().data);
   const teams = asOptions(useTeams().data);
 
+  const mayImport = !isLimited(useSession().user);
   const narrowed = Boolean(typed || q || clientId || teamId);
   const hasAny = narrowed || sites.items.length > 0 || sites.loading;
   const add = () => navigation.navigate('SiteEditor');
@@ -51,7 +54,9 @@ export default function SitesScreen({ navigation }) {
               {teams.length > 0 && (
                 <FilterChip label={t('setup.teams.one')} options={teams} value={teamId} onChange={setTeamId} />
               )}
-              <ChoiceChip role="button" icon={faFileImport} label={t('setup.import.short')} onPress={openImport} />
+              {mayImport && (
+                <ChoiceChip role="button" icon={faFileImport} label={t('setup.import.short')} onPress={openImport} />
+              )}
             </Cluster>
           </>
         )
@@ -76,7 +81,7 @@ export default function SitesScreen({ navigation }) {
             actionLabel={t('setup.sites.add')}
             onAction={add}
           >
-            <ActionButton kind="plain" label={t('setup.import.open')} onPress={openImport} />
+            {mayImport && <ActionButton kind="plain" label={t('setup.import.open')} onPress={openImport} />}
           </EmptyState>
         )
       }

@@ -1,0 +1,45 @@
+import { View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
+import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
+import { formatDate } from '@proof/domain/time/localTime';
+import MomentPicker from '../../services/device/views/MomentPicker';
+import ActionButton from '../atoms/ActionButton';
+import FieldNote from '../atoms/FieldNote';
+import PickerField from '../atoms/PickerField';
+import DialogBox from './DialogBox';
+
+const ICONS = { date: faCalendarDay, time: faClock };
+
+/** A `YYYY-MM-DD` date or an `HH:mm` time. */
+export default function MomentInput({ mode, label, value, onChange, error, hint }) {
+  const { t, i18n } = useTranslation();
+  const invalid = Boolean(error);
+  const text = value && mode === 'date' ? formatDate(value, i18n.language) : value;
+
+  const renderField = (open) => <PickerField {...{ label, text, invalid }} icon={ICONS[mode]} onPress={open} />;
+  const renderDialog = ({ wheel, accept, dismiss }) => (
+    <DialogBox
+      title={label}
+      onDismiss={dismiss}
+      actions={
+        <>
+          <ActionButton kind="plain" label={t('common.cancel')} onPress={dismiss} />
+          <ActionButton label={t('common.done')} onPress={accept} />
+        </>
+      }
+    >
+      {wheel}
+    </DialogBox>
+  );
+
+  return (
+    <View>
+      <MomentPicker
+        {...{ mode, label, value, onChange, invalid, renderField, renderDialog }}
+        language={i18n.language}
+      />
+      <FieldNote error={error} hint={hint} />
+    </View>
+  );
+}
