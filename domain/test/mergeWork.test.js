@@ -151,6 +151,16 @@ describe('check-out', () => {
     refuses('check_out_incomplete', [[ANA, { checkOut }]], unticked);
   });
 
+  test('is not stopped by photos that were hidden unknown to the phone', () => {
+    const shot = { id: 'last', itemId: 'bins', phase: 'after', takenAt: at(6) };
+    const strict = { ...bothIn, checklist: bothIn.checklist.map((each) => ({ ...each, required: true })) };
+    const ready = worked([[ANA, { checklist: [tick('floors', 7), tick('bins', 7)] }]], withPhoto(strict, shot));
+    const hidden = { ...withPhoto(ready, { ...shot, hidden: true }), version: ready.version + 1 };
+    const checkOut = fix(30, 40, { photos: PHOTOS });
+    assert.equal(worked([[ANA, { checkOut, seen: seenOf(ready) }]], hidden).state, 'completed');
+    refuses('check_out_incomplete', [[ANA, { checkOut, seen: seenOf(hidden) }]], hidden);
+  });
+
   test('a repeat gives the very same visit', () => {
     assert.equal(mergeWork(done, wholeJob(0, 30), { user: ANA, now: at(400) }), done);
   });

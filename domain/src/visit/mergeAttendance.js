@@ -76,11 +76,12 @@ export function mergeCheckIn(visit, sent, context) {
   return withFixFlags(started, fix, 'check_in_unverified');
 }
 
-/** Whether a colleague changed the item behind this phone's back. */
-const changedUnseen = (item, sent, { user, seen }) =>
-  Boolean(item.changedBy) &&
-  item.changedBy !== user.id &&
-  (seen ? item.changedIn > seen.visitVersion : millis(item.at) > millis(sent.at));
+/** Whether someone else unticked the item, or hid its photo, behind this phone's back. */
+function changedUnseen(item, sent, { user, seen }) {
+  if (item.proofLostIn > seen?.visitVersion) return true;
+  if (!item.changedBy || item.changedBy === user.id) return false;
+  return seen ? item.changedIn > seen.visitVersion : millis(item.at) > millis(sent.at);
+}
 
 /** The gate, as it stood on the phone that checked out. */
 function assertComplete(visit, sent, context) {

@@ -3,7 +3,7 @@ import { itemPhotoIds } from './checkOutGate.js';
 import { isInTheFuture } from './flags.js';
 import { WorkRefusal } from './refusal.js';
 import { acceptsWorkAt } from './standing.js';
-import { isHiddenPhoto } from './visitPhotos.js';
+import { isHiddenPhoto, withoutProof } from './visitPhotos.js';
 
 const findItem = (checklist, itemId) => checklist?.find((item) => item.itemId === itemId);
 
@@ -59,7 +59,7 @@ export function mergeTick(visit, tick, context) {
   if (next.done && !item.done && asKnown(item, context).needsPhoto && next.photoIds.length === 0) {
     if (!tick.photoIds?.length) throw new WorkRefusal('photo_required', { label: item.label });
     // Its photo was hidden while the tick travelled.
-    next = { ...next, done: false };
+    next = withoutProof(visit, next);
   }
   if (JSON.stringify(next) === JSON.stringify(listed)) return visit;
   const checklist = listed

@@ -21,12 +21,15 @@ export function withPhotoProgress(visit) {
   return { ...visit, photoProgress: { received, expected: photos.length + awaitedPhotoIds(visit).length } };
 }
 
+/** Unticks an item whose photo has gone, noting the version, since a phone may not have heard of it. */
+export const withoutProof = (visit, item) => ({ ...item, done: false, proofLostIn: visit.version + 1 });
+
 function unlink(visit, photoId) {
   return visit.checklist.map((item) => {
     if (!item.photoIds.includes(photoId)) return item;
     const photoIds = item.photoIds.filter((id) => id !== photoId);
     const losesItsProof = item.needsPhoto && photoIds.length === 0 && !visit.checkOut;
-    return { ...item, photoIds, done: item.done && !losesItsProof };
+    return item.done && losesItsProof ? withoutProof(visit, { ...item, photoIds }) : { ...item, photoIds };
   });
 }
 
