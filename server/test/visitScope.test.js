@@ -111,6 +111,36 @@ test('a change of access removes what was seen, and names nothing that came afte
   assert.deepEqual(await device.sync(), NOTHING);
 });
 
+test('access that is lost between two pages is lost for the second', async () => {
+  const { owner, ana, site, hire } = await openFirm();
+  const manager = await hire({ role: 'manager' });
+  for (const start of [-50, -40, -30]) {
+    await put(
+      ana,
+      { id: randomUUID() },
+      { adHoc: true, siteId: site.id, ...wholeJob({ checklist: [] }, start, start + 5) },
+    );
+  }
+  assert.equal((await everyVisit(ana)).length, 3);
+  const device = follower(manager, 1);
+  const { items } = await device.sync('', () => owner.patch(`/users/${manager.id}`, { role: 'crew' }));
+  assert.deepEqual([items.length, device.copy.size], [1, 0]);
+});
+
+test('a visit that comes and goes between pages does not stay on the device', async () => {
+  const { owner, ana, plan } = await openFirm();
+  const kept = [
+    await plan({ scheduledAt: at(20) }),
+    await plan({ scheduledAt: at(10) }),
+    await plan({ scheduledAt: at(5) }),
+  ];
+  const passing = await plan({ crewIds: [] });
+  const assignments = [[ana.id], []];
+  const device = follower(ana, 2);
+  await device.sync('', () => put(owner, passing, { crewIds: assignments.shift() ?? [] }));
+  assert.deepEqual([...device.copy.keys()].sort(), sortedIds(...kept));
+});
+
 test('since follows filters, also when they change between calls', async () => {
   const { owner, ana, plan, goTo } = await openFirm();
   const [monday, tuesday, open] = [await plan(), await plan({ scheduledAt: at(1440) }), await plan()];
