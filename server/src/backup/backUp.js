@@ -51,13 +51,15 @@ async function copyMedia(media, folder, snapshot, previous) {
   async function copy(key) {
     const file = path.join(folder, 'media', key);
     if (known.has(key) && existsSync(file)) return { key, sha256: known.get(key) };
-    const bytes = await media.read(key);
+    // The file of a refused upload can go between the listing and the reading. No row names it.
+    const bytes = await media.read(key).catch((error) => (error.code === 'ENOENT' ? null : Promise.reject(error)));
+    if (!bytes) return null;
     await copies.write(key, bytes);
     return { key, sha256: checksum(bytes) };
   }
   return writeRecords(
     mediaIndex(folder, snapshot),
-    Readable.from(media.keys()).map(copy, { concurrency: FILES_AT_ONCE }),
+    Readable.from(media.keys()).map(copy, { concurrency: FILES_AT_ONCE }).filter(Boolean),
   );
 }
 

@@ -2,7 +2,7 @@ import { readFile, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { StartupError } from '../config.js';
 import { insertMany } from '../db/batches.js';
-import { migrate, refuseNewerData } from '../db/migrate.js';
+import { knownMigrations, migrate, refuseNewerData } from '../db/migrate.js';
 import { connectDatabase } from '../db/openDatabase.js';
 import { tableNames } from '../db/tables.js';
 import { openMedia } from '../external/media/index.js';
@@ -45,13 +45,20 @@ function refuse(damage) {
   throw new StartupError(`${damage.message}\nAdd --skip-damaged-files to restore everything else.`);
 }
 
-// The schema is built as it was at the backup. The server's next start applies any later migrations.
+// The rows go into the schema as it was at the backup, and later migrations then run over them.
 async function restoreTables(dialect, trx, folder, manifest) {
   await migrate(dialect, trx, manifest.migrations);
   for (const table of (await tableNames(dialect, trx)).filter((name) => name !== 'migrations')) {
     const rows = readRecords(tableFile(folder, manifest.snapshot, table), manifest.tables[table]);
     for await (const group of inGroups(rows, ROWS_AT_ONCE)) await insertMany(trx, table, group);
   }
+  await migrate(dialect, trx, await knownMigrations());
+}
+
+// Change numbers have gone back in time, so devices must start their copies afresh or they would miss changes.
+async function expireCursors(trx) {
+  await trx.deleteFrom('visitScopes').execute();
+  await trx.updateTable('companies').set({ restoredAt: new Date().toISOString() }).execute();
 }
 
 async function fill(config, folder, manifest, onDamagedFile) {
@@ -62,7 +69,10 @@ async function fill(config, folder, manifest, onDamagedFile) {
       throw new StartupError('The database at DATABASE_URL is not empty. Restore into a new one.');
     }
     await restoreMedia(media, folder, manifest, onDamagedFile);
-    await store.write((trx) => restoreTables(store.dialect, trx, folder, manifest));
+    await store.write(async (trx) => {
+      await restoreTables(store.dialect, trx, folder, manifest);
+      await expireCursors(trx);
+    });
   } finally {
     await Promise.all([store.close(), media.close()]);
   }

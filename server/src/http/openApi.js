@@ -51,7 +51,15 @@ const REFUSAL = {
   }),
 };
 
-function operation({ url, summary, access, body, query }) {
+function requestBody({ body, form }) {
+  if (!form) return body && { content: asJson(jsonSchema(body.describe())) };
+  const schema = jsonSchema(form.describe());
+  schema.properties.file = { type: 'string', contentMediaType: 'application/octet-stream' };
+  schema.required.push('file');
+  return { content: { 'multipart/form-data': { schema } } };
+}
+
+function operation({ url, summary, access, query, body, form }) {
   const inPath = [...url.matchAll(/:(\w+)/g)].map(([, name]) => ({
     name,
     in: 'path',
@@ -69,7 +77,7 @@ function operation({ url, summary, access, body, query }) {
     tags: [url.split('/')[1]],
     security: access === 'public' ? [] : [{ token: [] }],
     parameters: [...inPath, ...inQuery],
-    requestBody: body && { content: asJson(jsonSchema(body.describe())) },
+    requestBody: requestBody({ body, form }),
     responses: { '2XX': { description: 'Done' }, default: { $ref: '#/components/responses/refusal' } },
   };
 }

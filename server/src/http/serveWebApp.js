@@ -8,17 +8,19 @@ const BUILT_FILE = /^(?!.*\.\.)[\w@-][\w@./-]*\.[a-z0-9]+$/;
 export async function serveWebApp(app, { webDir }) {
   await app.register(fastifyStatic, { serve: false, preCompressed: true, cacheControl: false, dotfiles: 'ignore' });
 
-  app.get('/', (_request, reply) => reply.redirect('/app/'));
-  app.get('/app', (_request, reply) => reply.redirect('/app/'));
-  app.get('/app/*', { config: { webApp: true } }, (request, reply) => {
-    const file = BUILT_FILE.test(request.params['*']) ? request.params['*'] : 'index.html';
+  function sendFile(request, reply) {
+    const { '*': asked = '' } = request.params;
+    const file = BUILT_FILE.test(asked) ? asked : 'index.html';
     return (
       reply
         .header('cache-control', NAMED_BY_CONTENT.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache')
-        // Lets the service worker answer for the bare address too, when there is no network.
+        // Lets the service worker answer for / and /app too, when there is no network.
         .header('service-worker-allowed', '/')
         .header('vary', 'accept-encoding')
         .sendFile(file, webDir)
     );
-  });
+  }
+
+  app.get('/', (_request, reply) => reply.redirect('/app'));
+  for (const url of ['/app', '/app/*']) app.get(url, { config: { webApp: true } }, sendFile);
 }

@@ -1,13 +1,20 @@
 import { Readable } from 'node:stream';
+import { setTimeout } from 'node:timers/promises';
 import { S3mini } from 's3mini';
 import { StartupError } from '../../config.js';
 
 const TIMEOUT_MS = 60_000;
+const RETRY_WAITS_MS = [200, 1000, 3000];
 const KEYS_PER_PAGE = 1000;
 
-// Whatever the store's trouble, the request was sound and is worth repeating.
-function outage(cause) {
-  throw Object.assign(new Error('The object store failed', { cause }), { outage: true });
+/** An S3 store answers 5xx now and then, and expects a repeat. Any failure beyond that is an outage. */
+async function ask(request, waits = RETRY_WAITS_MS) {
+  try {
+    return await request();
+  } catch (cause) {
+    if (cause.status >= 500 && waits.length > 0) return setTimeout(waits[0]).then(() => ask(request, waits.slice(1)));
+    throw Object.assign(new Error('The object store failed', { cause }), { outage: true });
+  }
 }
 
 export async function s3Media({ endpoint, bucket, ...credentials }) {
@@ -26,21 +33,21 @@ export async function s3Media({ endpoint, bucket, ...credentials }) {
   }
 
   async function read(key) {
-    const response = await client.getObjectResponse(key).catch(outage);
+    const response = await ask(() => client.getObjectResponse(key));
     if (!response) throw Object.assign(new Error(`No file is stored as ${key}`), { code: 'ENOENT' });
-    return Buffer.from(await response.arrayBuffer().catch(outage));
+    return Buffer.from(await ask(() => response.arrayBuffer()));
   }
 
   return {
-    put: async (key, bytes) => void (await client.putObject(key, bytes).catch(outage)),
+    put: async (key, bytes) => void (await ask(() => client.putObject(key, bytes))),
     read,
     // Read whole, since the client's timeout would otherwise cut off a download to a slow phone.
     stream: async (key) => Readable.from([await read(key)]),
-    remove: async (key) => void (await client.deleteObject(key).catch(outage)),
+    remove: async (key) => void (await ask(() => client.deleteObject(key))),
     async *keys() {
       let token;
       do {
-        const page = await client.listObjectsPaged('/', '', KEYS_PER_PAGE, token).catch(outage);
+        const page = await ask(() => client.listObjectsPaged('/', '', KEYS_PER_PAGE, token));
         yield* page.objects.map((object) => object.Key).filter((key) => !key.endsWith('/'));
         token = page.nextContinuationToken;
       } while (token);
