@@ -88,13 +88,15 @@ export function follower(person, limit = 50) {
 /** One server for a test file. Each call of the result sets its clock to MORNING and sets up a new company on it. */
 export function firmsOnOneServer() {
   let server;
+  let opened = 0;
   before(async () => {
     server = await startTestServer({ now: MORNING });
   });
   after(() => server.close());
 
   return async (settings) => {
-    server.clock.set(at(-60));
+    // Each opens two minutes after the last, which keeps their sign-ins under the rate limit.
+    server.clock.set(at(-1000 + 2 * opened++));
     const owner = await signUpOwner(server, settings);
     const ana = await addMember(server, owner, { name: 'Ana' });
     const site = await addSite(owner, { notes: 'Gate 4711' });
