@@ -1,4 +1,5 @@
-import { MD3LightTheme } from 'react-native-paper';
+// By its path, since Paper's Babel plugin does not know this name and would bundle the whole library for it.
+import { MD3LightTheme } from 'react-native-paper/lib/module/styles/themes/v3/LightTheme';
 import { inkOn } from '@proof/domain/colour';
 
 export const palette = {

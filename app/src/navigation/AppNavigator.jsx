@@ -7,10 +7,9 @@ import { brandedTheme, palette, theme } from '../core/theme';
 import { useSession } from '../hooks/useSession';
 import { linkingFor, stateWith } from './linking';
 import ScreenStack from './ScreenStack';
-import { screenPlan } from './screenTable';
+import { loadWithGestures, screenPlan } from './screenTable';
 
-// The drawer brings the animation and gesture libraries, which the portal has no need to download.
-const StaffDrawer = lazy(() => import('./StaffDrawer'));
+const StaffDrawer = lazy(() => loadWithGestures('StaffDrawer'));
 
 const NAVIGATION_THEME = {
   ...DefaultTheme,

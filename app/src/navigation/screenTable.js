@@ -7,9 +7,14 @@ import { screens as photos } from '../screens/App/Photos';
 import { screens as setup } from '../screens/App/Setup';
 import { screens as auth } from '../screens/Auth';
 
+export const loadWithGestures = async (name) => (await import('./gestureScreens')).gestureScreens[name]();
+
 const SCREENS = [auth, field, office, outbox, photos, setup]
   .flat()
-  .map((screen) => ({ ...screen, component: lazy(screen.load) }));
+  .map((screen) => ({
+    ...screen,
+    component: lazy(screen.usesGestures ? () => loadWithGestures(screen.name) : screen.load),
+  }));
 
 export const screenNamed = (name) => SCREENS.find((screen) => screen.name === name);
 
@@ -23,6 +28,6 @@ export function screenPlan({ status, user }) {
     return { home, menu: [], screens: SCREENS.filter(({ name, roles }) => name === home || roles === 'public') };
   }
   const screens = SCREENS.filter((screen) => screen.roles === 'public' || isOpenTo(user, screen));
-  const menu = drawerEntriesFor(user).filter((entry) => screenNamed(entry.screen));
+  const menu = drawerEntriesFor(user);
   return { home: menu[0]?.screen ?? 'Portal', menu, screens };
 }

@@ -16,6 +16,7 @@ export default function FormDialog({ title, onDismiss, children, onSaved, submit
         <DialogBox
           title={title}
           onDismiss={formik.dirty ? () => setAsking(true) : () => onDismiss()}
+          notice={<FormOutcome onSaved={onSaved} />}
           actions={
             <>
               <ActionButton kind="plain" label={t('common.cancel')} onPress={() => onDismiss()} />
@@ -29,7 +30,7 @@ export default function FormDialog({ title, onDismiss, children, onSaved, submit
           }
         >
           {typeof children === 'function' ? children(formik) : children}
-          <FormOutcome onSaved={onSaved} />
+
           {asking && <DiscardDialog onAnswer={(discard) => (discard ? onDismiss() : setAsking(false))} />}
         </DialogBox>
       )}

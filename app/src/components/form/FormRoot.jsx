@@ -3,7 +3,7 @@ import { FormikProvider, useFormik } from 'formik';
 import { validate } from '@proof/domain/schemas/validate';
 import { errorText, fieldTexts } from '../../helpers/errorText';
 
-/** The paths of the fields on screen, so that a problem with no field of its own can be shown elsewhere. */
+/** The fields on screen, as a ref to each one's text input by its path. */
 export const ShownFields = createContext(null);
 
 const changesIn = (body, before) =>
@@ -16,7 +16,7 @@ const changesIn = (body, before) =>
  * `onSubmit` gets the whole body and then only what changed, so that an edit need not undo a colleague's.
  */
 export default function FormRoot({ initialValues, schema, toBody = (values) => values, onSubmit, children }) {
-  const [shown] = useState(() => new Set());
+  const [shown] = useState(() => new Map());
   const formik = useFormik({
     initialValues,
     initialStatus: {},

@@ -1,4 +1,4 @@
-import { use, useCallback, useEffect } from 'react';
+import { use, useCallback, useEffect, useRef } from 'react';
 import { getIn, useFormikContext } from 'formik';
 import { ShownFields } from './FormRoot';
 
@@ -6,8 +6,9 @@ import { ShownFields } from './FormRoot';
 export function useFormField(name) {
   const { values, errors, submitCount, status, setFieldValue, submitForm } = useFormikContext();
   const shown = use(ShownFields);
+  const inputRef = useRef(null);
   useEffect(() => {
-    shown.add(name);
+    shown.set(name, inputRef);
     return () => shown.delete(name);
   }, [shown, name]);
 
@@ -18,5 +19,6 @@ export function useFormField(name) {
     error: (submitCount > 0 && errors[name]) || refused || undefined,
     setValue: useCallback((next) => setFieldValue(name, next), [name, setFieldValue]),
     submit: submitForm,
+    inputRef,
   };
 }

@@ -1,11 +1,11 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { space } from '../../core/theme';
 import { layout } from '../../styles/layout';
 import Cluster from '../atoms/Cluster';
 import Overlay from './Overlay';
 
-export default function DialogBox({ title, onDismiss, children, actions }) {
+export default function DialogBox({ title, onDismiss, children, notice, actions }) {
   return (
     <Overlay label={title} onDismiss={onDismiss}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -14,12 +14,16 @@ export default function DialogBox({ title, onDismiss, children, actions }) {
         </Text>
         {children}
       </ScrollView>
-      <Cluster style={styles.actions}>{actions}</Cluster>
+      <View style={styles.foot}>
+        {notice}
+        <Cluster style={styles.actions}>{actions}</Cluster>
+      </View>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: space.lg, padding: space.xl, paddingBottom: space.sm },
-  actions: { justifyContent: 'flex-end', padding: space.lg },
+  foot: { gap: space.md, padding: space.lg },
+  actions: { justifyContent: 'flex-end' },
 });

@@ -14,7 +14,7 @@ export const screens = [
   },
   {
     name: 'PhotoViewer',
-    load: () => import('./PhotoViewerScreen'),
+    usesGestures: true,
     path: 'visits/:visitId/photos/:photoId',
     titleKey: 'photos.viewer.title',
     roles: EVERYONE,

@@ -22,6 +22,6 @@ export const screens = [
     'templates.one',
     () => import('./templates/TemplateEditorScreen'),
   ),
-  companyWide('CompanySetup', 'company', 'company.title', () => import('./company/CompanySetupScreen')),
+  { ...companyWide('CompanySetup', 'company', 'company.title'), usesGestures: true },
   { ...screen('Account', 'account', 'account.title', () => import('./account/AccountScreen')), roles: EVERYONE },
 ];

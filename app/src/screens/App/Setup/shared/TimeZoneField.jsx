@@ -7,11 +7,13 @@ import SelectField from '../../../../components/form/SelectField';
 const readable = (name) => name.replaceAll('_', ' ');
 
 // A phone's JavaScript engine cannot list its zones. The cities let people search for the place that they know.
-const OPTIONS = zones.map(({ name, countryName, mainCities }) => ({
-  value: name,
-  label: readable(name),
-  detail: `${countryName}: ${mainCities.join(', ')}`,
-}));
+const OPTIONS = zones
+  .map(({ name, countryName, mainCities }) => ({
+    value: name,
+    label: readable(name),
+    detail: `${countryName}: ${mainCities.join(', ')}`,
+  }))
+  .sort((first, second) => (first.value < second.value ? -1 : 1));
 
 export default function TimeZoneField(props) {
   const { t } = useTranslation();
