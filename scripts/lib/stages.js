@@ -22,7 +22,7 @@ export const EVERYDAY_STAGES = {
     await runPackage('prettier', ['--check', '.'], options);
   },
   async browser(options) {
-    await buildWeb(readConfig(process.env).webDir, options);
+    await buildWeb(readConfig(process.env).webDir);
     await testFolder('e2e', options);
   },
   domain: (options) => testFolder('domain/test', options),

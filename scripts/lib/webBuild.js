@@ -24,6 +24,17 @@ async function hashSources() {
   return hash.digest('hex');
 }
 
+async function exportApp(folder) {
+  console.log('Building the browser app. This takes a minute or two the first time.');
+  const output = [];
+  await runExpo(['export', '--platform', 'web', '--output-dir', folder], {
+    env: { WEB_BASE_PATH: '/app', NODE_ENV: 'production' },
+    onOutput: (chunk) => output.push(chunk),
+  }).catch((error) => {
+    throw new StartupError(`${Buffer.concat(output)}\nThe browser app could not be built: ${error.message}`);
+  });
+}
+
 /** Lists what the service worker keeps for offline use, and changes the worker so that browsers fetch the new build. */
 async function prepareOffline(folder, hash) {
   const names = (await filesIn(folder)).map((file) => path.relative(folder, file).replaceAll(path.sep, '/'));
@@ -39,7 +50,7 @@ async function compress(file) {
 }
 
 /** Exports the browser app into `webDir` unless it is up to date. A failed build leaves the former one in place. */
-export async function buildWeb(webDir, options) {
+export async function buildWeb(webDir) {
   const hash = await hashSources();
   const stamp = path.join(webDir, STAMP);
   if (existsSync(stamp) && (await readFile(stamp, 'utf8')) === hash) return;
@@ -51,10 +62,7 @@ export async function buildWeb(webDir, options) {
   const scratch = await mkdtemp(`${webDir}-`);
   const built = path.join(scratch, 'new');
   try {
-    await runExpo(['export', '--platform', 'web', '--output-dir', built], {
-      ...options,
-      env: { WEB_BASE_PATH: '/app', NODE_ENV: 'production' },
-    });
+    await exportApp(built);
     await prepareOffline(built, hash);
     await Promise.all(
       (await filesIn(built)).filter((file) => /\.(js|css|html|json|svg|ico)$/.test(file)).map(compress),
