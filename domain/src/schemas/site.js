@@ -18,6 +18,7 @@ const details = record({
 
 export const newSite = details.shape({ id: id() });
 export const siteChanges = details.partial();
+export const siteHere = record(place);
 export const geocodeRequest = record({ address });
 
 /** Whether a new site gives no more than a name and a position, as "New site here" does. */
