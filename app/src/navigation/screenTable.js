@@ -9,12 +9,10 @@ import { screens as auth } from '../screens/Auth';
 
 export const loadWithGestures = async (name) => (await import('./gestureScreens')).gestureScreens[name]();
 
-const SCREENS = [auth, field, office, outbox, photos, setup]
-  .flat()
-  .map((screen) => ({
-    ...screen,
-    component: lazy(screen.usesGestures ? () => loadWithGestures(screen.name) : screen.load),
-  }));
+const SCREENS = [auth, field, office, outbox, photos, setup].flat().map((screen) => ({
+  ...screen,
+  component: lazy(screen.usesGestures ? () => loadWithGestures(screen.name) : screen.load),
+}));
 
 export const screenNamed = (name) => SCREENS.find((screen) => screen.name === name);
 
