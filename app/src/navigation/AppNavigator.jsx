@@ -1,4 +1,4 @@
-import { Suspense, lazy, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ThemeProvider } from 'react-native-paper';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
@@ -7,9 +7,7 @@ import { brandedTheme, palette, theme } from '../core/theme';
 import { useSession } from '../hooks/useSession';
 import { linkingFor, stateWith } from './linking';
 import ScreenStack from './ScreenStack';
-import { loadWithGestures, screenPlan } from './screenTable';
-
-const StaffDrawer = lazy(() => loadWithGestures('StaffDrawer'));
+import { StaffDrawer, screenPlan } from './screenTable';
 
 const NAVIGATION_THEME = {
   ...DefaultTheme,
@@ -36,13 +34,7 @@ export default function AppNavigator() {
         fallback={<LoadingState />}
         documentTitle={{ formatter: (options) => [options?.title, owner].filter(Boolean).join(' · ') }}
       >
-        {plan.menu.length > 0 ? (
-          <Suspense fallback={<LoadingState />}>
-            <StaffDrawer plan={plan} />
-          </Suspense>
-        ) : (
-          <ScreenStack plan={plan} />
-        )}
+        {plan.menu.length > 0 ? <StaffDrawer plan={plan} /> : <ScreenStack plan={plan} />}
       </NavigationContainer>
     </ThemeProvider>
   );

@@ -5,6 +5,7 @@ import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDrawerStatus } from '@react-navigation/drawer';
 import { NavigationContainerRefContext } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import { faRightFromBracket } from '@fortawesome/free-solid-svg-icons/faRightFromBracket';
 import BrandMark from '../components/atoms/BrandMark';
 import Caption from '../components/atoms/Caption';
@@ -39,6 +40,7 @@ export default function DrawerMenu({ plan, permanent, state, navigation }) {
       style={hidden && styles.hidden}
       contentContainerStyle={[styles.menu, { paddingTop: top, paddingBottom: bottom + space.sm }]}
     >
+      {open && !permanent && <StatusBar style="dark" />}
       <View style={[layout.row, styles.identity]}>
         <BrandMark uri={logoUri} size={48} />
         <View style={layout.fill}>

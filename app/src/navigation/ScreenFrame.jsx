@@ -1,7 +1,5 @@
-import { Suspense } from 'react';
 import { View } from 'react-native';
 import { useNavigationState } from '@react-navigation/native';
-import LoadingState from '../components/molecules/LoadingState';
 import { layout } from '../styles/layout';
 import ScreenBoundary from './ScreenBoundary';
 import { currentSectionIndex } from './sections';
@@ -13,9 +11,7 @@ export default function ScreenFrame({ route, children }) {
   if (leftBehind) return null;
   return (
     <View role="main" style={layout.page}>
-      <ScreenBoundary>
-        <Suspense fallback={<LoadingState />}>{children}</Suspense>
-      </ScreenBoundary>
+      <ScreenBoundary>{children}</ScreenBoundary>
     </View>
   );
 }

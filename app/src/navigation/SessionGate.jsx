@@ -1,4 +1,4 @@
-import { Suspense, lazy, useCallback, useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import LoadingState from '../components/molecules/LoadingState';
 import { WorkspaceProvider } from '../context/WorkspaceProvider';
@@ -7,8 +7,10 @@ import { useSession } from '../hooks/useSession';
 import StartFailure from '../screens/Auth/StartFailure';
 import { host } from '../services/device/host';
 import AppNavigator from './AppNavigator';
+import { deferred } from './deferred';
+import { preloadHome } from './screenTable';
 
-const Workshops = lazy(() => import('./Workshops'));
+const Workshops = deferred(() => import('./Workshops'), null);
 
 /** Opens the workspace of whoever is signed in, and starts the screens afresh when that changes. */
 export default function SessionGate() {
@@ -16,16 +18,15 @@ export default function SessionGate() {
   const { status, serverUrl, token, user, company, deactivated, startError, takeMe } = useSession();
   const onMe = useCallback((me) => takeMe(me, token), [takeMe, token]);
   useEffect(() => host.declareLanguage(language), [language]);
+  useEffect(() => {
+    if (status === 'signed_in') preloadHome({ status, user });
+  }, [status, user]);
 
   if (status === 'loading') return startError ? <StartFailure /> : <LoadingState />;
   if (!user) return <AppNavigator key={status} />;
   return (
     <WorkspaceProvider key={`${user.id} ${token}`} {...{ serverUrl, token, user, company, deactivated, onMe }}>
-      {STAFF.includes(user.role) && (
-        <Suspense>
-          <Workshops />
-        </Suspense>
-      )}
+      {STAFF.includes(user.role) && <Workshops />}
       <AppNavigator key={`${status} ${user.role}`} />
     </WorkspaceProvider>
   );

@@ -1,4 +1,3 @@
-import { lazy } from 'react';
 import { drawerEntriesFor, isOpenTo } from '../data/drawerEntries';
 import { screens as field } from '../screens/App/Field';
 import { screens as office } from '../screens/App/Office';
@@ -6,12 +5,15 @@ import { screens as outbox } from '../screens/App/Outbox';
 import { screens as photos } from '../screens/App/Photos';
 import { screens as setup } from '../screens/App/Setup';
 import { screens as auth } from '../screens/Auth';
+import { deferred } from './deferred';
 
-export const loadWithGestures = async (name) => (await import('./gestureScreens')).gestureScreens[name]();
+const loadWithGestures = async (name) => (await import('./gestureScreens')).gestureScreens[name]();
+
+export const StaffDrawer = deferred(() => loadWithGestures('StaffDrawer'));
 
 const SCREENS = [auth, field, office, outbox, photos, setup].flat().map((screen) => ({
   ...screen,
-  component: lazy(screen.usesGestures ? () => loadWithGestures(screen.name) : screen.load),
+  component: deferred(screen.usesGestures ? () => loadWithGestures(screen.name) : screen.load),
 }));
 
 export const screenNamed = (name) => SCREENS.find((screen) => screen.name === name);
@@ -28,4 +30,11 @@ export function screenPlan({ status, user }) {
   const screens = SCREENS.filter((screen) => screen.roles === 'public' || isOpenTo(user, screen));
   const menu = drawerEntriesFor(user);
   return { home: menu[0]?.screen ?? 'Portal', menu, screens };
+}
+
+/** Starts loading what this person sees first, while their workspace is still being opened. */
+export function preloadHome(session) {
+  const { home, menu } = screenPlan(session);
+  if (menu.length > 0) StaffDrawer.preload();
+  screenNamed(home).component.preload();
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple, useTheme } from 'react-native-paper';
 import { palette, radius, size, space } from '../../core/theme';
+import { onSpace } from '../../helpers/onSpace';
 import Glyph from './Glyph';
 
 export default function ChoiceChip({ label, selected = false, icon, role = 'checkbox', ...rest }) {
@@ -11,6 +12,7 @@ export default function ChoiceChip({ label, selected = false, icon, role = 'chec
       borderless
       role={role}
       aria-checked={role === 'button' ? undefined : selected}
+      onKeyDown={role === 'button' ? undefined : onSpace(rest.onPress)}
       rippleColor={palette.pressed}
       style={[styles.chip, selected && { backgroundColor: primary, borderColor: primary }]}
       {...rest}

@@ -3,19 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple, useTheme } from 'react-native-paper';
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { palette, radius, size, space } from '../../core/theme';
+import { onSpace } from '../../helpers/onSpace';
 import { layout } from '../../styles/layout';
 import Caption from '../atoms/Caption';
 import Glyph from '../atoms/Glyph';
 
 function CheckRow({ label, detail, checked, onChange, disabled, kind = 'checkbox', accessibilityLabel }) {
   const { primary } = useTheme().colors;
+  const toggle = () => onChange(!checked);
   return (
     <TouchableRipple
       role={kind}
       aria-checked={Boolean(checked)}
       accessibilityLabel={accessibilityLabel}
       disabled={disabled}
-      onPress={() => onChange(!checked)}
+      onPress={toggle}
+      onKeyDown={disabled ? undefined : onSpace(toggle)}
     >
       <View style={[layout.row, styles.row]}>
         <View

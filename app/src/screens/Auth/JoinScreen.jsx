@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/atoms/ActionButton';
 import { useSession } from '../../hooks/useSession';
 import { useToast } from '../../hooks/useToast';
+import DeleteAccountButton from '../App/Setup/account/DeleteAccountButton';
 import AuthPage from './AuthPage';
 import InviteForm from './InviteForm';
 import NewCompanyForm from './NewCompanyForm';
@@ -42,6 +43,7 @@ export default function JoinScreen() {
         invites.length === 0 && <ActionButton kind="plain" label={t('auth.join.check')} onPress={lookAgain} />
       )}
       <ActionButton kind="plain" label={t('auth.signOut')} onPress={signOut} />
+      {user && <DeleteAccountButton kind="plain" />}
     </AuthPage>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { faCircleUser } from '@fortawesome/free-solid-svg-icons/faCircleUser';
 import { faLanguage } from '@fortawesome/free-solid-svg-icons/faLanguage';
@@ -16,7 +15,7 @@ import { useLanguage } from '../../../../hooks/useLanguage';
 import { useLeaving } from '../../../../hooks/useLeaving';
 import { useSession } from '../../../../hooks/useSession';
 import CompanySwitcher from './CompanySwitcher';
-import DeleteAccountDialog from './DeleteAccountDialog';
+import DeleteAccountButton from './DeleteAccountButton';
 
 export default function AccountScreen() {
   const { t } = useTranslation();
@@ -24,7 +23,6 @@ export default function AccountScreen() {
   const { rename } = useAccountChanges();
   const { signOut } = useLeaving();
   const language = useLanguage();
-  const [deleting, setDeleting] = useState(false);
   return (
     <Page>
       <SectionCard title={t('setup.account.you')} icon={faCircleUser}>
@@ -49,8 +47,7 @@ export default function AccountScreen() {
       </SectionCard>
       <CompanySwitcher />
       <ActionButton kind="secondary" icon={faRightFromBracket} label={t('auth.signOut')} onPress={signOut} />
-      <ActionButton kind="danger" label={t('setup.account.delete')} onPress={() => setDeleting(true)} />
-      {deleting && <DeleteAccountDialog onDismiss={() => setDeleting(false)} />}
+      <DeleteAccountButton kind="danger" />
     </Page>
   );
 }

@@ -1,0 +1,4 @@
+// A phone app has no page to reload or close.
+export default function UnloadWarning() {
+  return null;
+}
