@@ -2,13 +2,17 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 
 const require = createRequire(import.meta.url);
+const loader = (file) => () => readFile(require.resolve(file));
 
-export const FONT_FAMILY = 'Noto Sans';
+const MAIN = 'Noto Sans';
+const OTHER_SCRIPTS = 'Noto Sans Scripts';
 
-// In order of preference. Each package is cut into small files, and only those that a text needs are loaded.
-const PACKAGES = ['', '-arabic', '-hebrew', '-thai', '-devanagari', '-sc', '-jp', '-kr'].map(
-  (script) => `noto-sans${script}`,
-);
+// Latin, Greek, Cyrillic and Devanagari. Whole files, so that an accented letter is never pieced together from two.
+const mainFonts = Object.entries({ 400: '400Regular', 700: '700Bold' }).map(([weight, style]) => ({
+  name: MAIN,
+  weight: Number(weight),
+  data: loader(`@expo-google-fonts/noto-sans/${style}/NotoSans_${style}.ttf`),
+}));
 
 const parseRanges = (unicodeRange) =>
   unicodeRange.split(',').map((range) => {
@@ -16,25 +20,25 @@ const parseRanges = (unicodeRange) =>
     return [parseInt(first, 16), parseInt(last, 16)];
   });
 
-// Each script's package repeats the Latin letters of the first.
-const repeatsTheFirst = (name, subset) => name !== PACKAGES[0] && /^(latin|cyrillic|greek|vietnamese)/.test(subset);
+// These come cut into small files, and only those that a text needs are loaded. What the main font has is left out.
+const FIRST_OTHER_LETTER = 0x590;
 
-const subsetsOf = (name) =>
-  Object.entries(require(`@fontsource-variable/${name}/unicode.json`))
-    .filter(([subset]) => !repeatsTheFirst(name, subset))
+function subsetsOf(script) {
+  const folder = `@fontsource-variable/noto-sans-${script}`;
+  return Object.entries(require(`${folder}/unicode.json`))
+    .filter(([subset]) => !/^(latin|cyrillic|greek|vietnamese)/.test(subset))
     .reverse()
     .map(([subset, unicodeRange]) => {
-      const file = `${name}-${subset.replace(/[[\]]/g, '')}-wght-normal.woff2`;
-      return {
-        name: file,
-        ranges: parseRanges(unicodeRange),
-        data: () => readFile(require.resolve(`@fontsource-variable/${name}/files/${file}`)),
-      };
-    });
+      const name = `noto-sans-${script}-${subset.replace(/[[\]]/g, '')}-wght-normal.woff2`;
+      const ranges = parseRanges(unicodeRange).filter(([, last]) => last >= FIRST_OTHER_LETTER);
+      return { name, ranges, subsetOf: OTHER_SCRIPTS, data: loader(`${folder}/files/${name}`) };
+    })
+    .filter(({ ranges }) => ranges.length > 0);
+}
 
-/** One family that draws Latin, Greek, Cyrillic, Arabic, Hebrew, Thai, Devanagari, Chinese, Japanese and Korean. */
-export const notoFonts = PACKAGES.flatMap(subsetsOf).map((font, subsetRank) => ({
-  ...font,
-  subsetOf: FONT_FAMILY,
-  subsetRank,
-}));
+const otherFonts = ['arabic', 'hebrew', 'thai', 'sc', 'jp', 'kr']
+  .flatMap(subsetsOf)
+  .map((font, subsetRank) => ({ ...font, subsetRank }));
+
+/** The font options of the PDF renderer and the stamp painter, which read no system font. */
+export const notoFonts = { fonts: [...mainFonts, ...otherFonts], fontFamilies: [MAIN, OTHER_SCRIPTS] };

@@ -1,5 +1,5 @@
 import { Renderer } from '@takumi-rs/core';
-import { FONT_FAMILY, notoFonts } from '../fonts/notoFonts.js';
+import { notoFonts } from '../fonts/notoFonts.js';
 
 const renderer = new Renderer();
 
@@ -26,6 +26,6 @@ export async function paintStamp({ band, ink, lines }) {
     style: { position: 'relative', width, height, backgroundColor: band.colour, color: ink },
     children: lines.map((line) => lineNode(band, line)),
   };
-  const options = { width, height, format: 'png', fonts: notoFonts, fontFamilies: [FONT_FAMILY] };
+  const options = { width, height, format: 'png', ...notoFonts };
   return { input: await renderer.render(node, options), left: band.left, top: band.top };
 }

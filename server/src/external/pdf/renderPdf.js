@@ -1,10 +1,10 @@
 // Runs in a worker thread; see index.js.
 import { render } from 'takumi-pdf';
-import { FONT_FAMILY, notoFonts } from '../fonts/notoFonts.js';
+import { notoFonts } from '../fonts/notoFonts.js';
 
 const pixels = (points) => (points * 96) / 72;
 
-export const warmUp = () => render('<b>A</b>a', { fonts: notoFonts });
+export const warmUp = () => render('<b>A</b>a', notoFonts);
 
 export default function renderPdf({ html, footer, images, page, language, metadata }) {
   const margin = pixels(page.margin);
@@ -13,8 +13,7 @@ export default function renderPdf({ html, footer, images, page, language, metada
     margin: { top: margin, right: margin, left: margin, bottom: 'auto' },
     footer,
     images: { sources: images, cache: 'none' },
-    fonts: notoFonts,
-    fontFamilies: [FONT_FAMILY],
+    ...notoFonts,
     uncoveredText: 'blank',
     lang: language,
     metadata,
