@@ -117,7 +117,7 @@ test('the cache gives way when the outbox finds the storage full', async () => {
 
 test('an action that could not be saved says so, and does not come back', async () => {
   const { phone, visitId } = await (await fieldDay(server)).phoneWithVisit();
-  phone.disk.values.set = () => assert.fail('The disk is full');
+  phone.disk.files.set = () => assert.fail('The disk is full');
   await assert.rejects(phone.work.checkIn(visitId, AT_THE_SITE), /full/);
   await phone.restart();
   assert.equal(phone.work.visit(visitId).state, 'scheduled');
@@ -139,6 +139,20 @@ test('the queue is rebuilt after AsyncStorage is wiped', async () => {
   assert.equal((await day.reportEmails()).length, 1);
 });
 
+test('an edit that a kill interrupted does not change later, when AsyncStorage is wiped', async () => {
+  const { phone, visitId } = await (await fieldDay(server)).phoneWithVisit();
+  await phone.setOffline(true);
+  await phone.work.checkIn(visitId, AT_THE_SITE);
+  const photoId = await pressShutter(phone, visitId);
+  phone.killAfterWrites(1);
+  await phone.work.captionPhoto(visitId, photoId, 'The lobby');
+  for (const mishap of [() => {}, () => phone.disk.values.clear()]) {
+    mishap();
+    await phone.restart();
+    assert.equal(phone.work.visit(visitId).photos[0].caption, 'The lobby');
+  }
+});
+
 test('a record that cannot be read is shown and kept, with its file, while the rest is sent', async () => {
   const day = await fieldDay(server);
   const { phone, visitId } = await day.phoneWithVisit();
@@ -147,7 +161,7 @@ test('a record that cannot be read is shown and kept, with its file, while the r
   const { values, files } = phone.disk;
   const keyIn = (store, id) => [...store.keys()].find((key) => key.endsWith(id));
   for (const store of [values, files]) store.set(keyIn(store, newer), '{"v":99}');
-  values.set(keyIn(values, torn), '{"v":1,"id":');
+  files.set(keyIn(files, torn), '{"v":1,"id":');
   await phone.restart();
   await phone.settle();
 

@@ -3,16 +3,19 @@ import { decode, encode } from './records.js';
 const NO_ITEMS = Object.freeze([]);
 
 export const folderOf = (id) => `work/${id}`;
-const backupOf = (id) => `queue/${id}`;
+const fileOf = (id) => `queue/${id}`;
 /** A lane holds one visit's items, or the single item of a new site. */
 const laneIdOf = (item) => item.visitId ?? item.id;
 
 // Stands for a record that cannot be read, which is shown as failed and left on disk until someone discards it.
 const unreadable = (id) => ({ id, kind: 'unreadable', status: 'failed', order: 0, error: { code: 'unreadable' } });
 
+const resolve = (id, inFile, inKey) =>
+  decode(inFile) ?? decode(inKey) ?? (typeof (inFile ?? inKey) === 'string' ? unreadable(id) : undefined);
+
 /**
- * The outbox's items: one key each, with a second copy in a file because Android can wipe the keys. Items and lanes
- * are immutable, so whatever is worked out from a lane can be remembered by its identity.
+ * The outbox's items, each under a key and in a file: Android can wipe the keys, and a power cut can tear a file. Items
+ * and lanes are immutable, so whatever is worked out from a lane can be remembered by its identity.
  */
 export async function openQueue({ keyValue, files, siblings, name, makeRoom, onChange }) {
   const prefix = `outbox/${name}/`;
@@ -37,27 +40,23 @@ export async function openQueue({ keyValue, files, siblings, name, makeRoom, onC
     }
   }
 
-  async function resolve(id, text) {
-    const item = decode(text);
-    if (item) return item;
-    const backup = await files.readText(backupOf(id));
-    return decode(backup) ?? ((text ?? backup) === null ? undefined : unreadable(id));
-  }
+  const read = async (id) =>
+    resolve(id, ...(await Promise.all([files.readText(fileOf(id)), keyValue.get(prefix + id).catch(() => null)])));
 
-  const read = async (id) => resolve(id, await keyValue.get(prefix + id).catch(() => null));
-
+  // The file is written first and removed last, so it has the last word wherever a kill falls.
   async function write(item) {
     const text = encode(item);
-    await files.writeText(backupOf(item.id), text);
-    await keyValue.set(prefix + item.id, text).catch(async () => {
-      await makeRoom();
-      await keyValue.set(prefix + item.id, text);
-    });
+    const setKey = () => keyValue.set(prefix + item.id, text);
+    await files.writeText(fileOf(item.id), text);
+    // The item is saved by now, even if there is no room for its key.
+    await setKey()
+      .catch(() => makeRoom().then(setKey))
+      .catch(() => {});
   }
 
   async function erase(id) {
-    await files.remove(backupOf(id));
     await keyValue.remove([prefix + id]);
+    await files.remove(fileOf(id));
     await files.remove(folderOf(id));
   }
 
@@ -80,13 +79,7 @@ export async function openQueue({ keyValue, files, siblings, name, makeRoom, onC
   async function add(fields, now) {
     lastOrder = Math.max(now, lastOrder + 1);
     const item = { status: 'pending', attempts: 0, ...fields, recordedAt: now, order: lastOrder, revision: 0 };
-    try {
-      await write(item);
-    } catch (error) {
-      // The person is told that it was not saved, so it must not come back at the next start.
-      await files.remove(backupOf(item.id));
-      throw error;
-    }
+    await write(item);
     place(item.id, item);
     siblings.announce({ item: item.id });
     onChange();
@@ -95,15 +88,15 @@ export async function openQueue({ keyValue, files, siblings, name, makeRoom, onC
 
   // An item's record is written before its folder and removed before it, so listing in this order is safe.
   const folders = await files.list('work');
-  const [stored, backups] = await Promise.all([keyValue.entries(prefix).catch(() => []), files.list('queue')]);
-  const texts = new Map(backups.map((id) => [id, null]));
-  stored.forEach(([key, text]) => texts.set(key.slice(prefix.length), text));
-  const found = await Promise.all([...texts].map(([id, text]) => resolve(id, text)));
-  found
+  const [filed, keyed] = await Promise.all([files.readFolder('queue'), keyValue.entries(prefix).catch(() => [])]);
+  const inFiles = new Map(filed);
+  const inKeys = new Map(keyed.map(([key, text]) => [key.slice(prefix.length), text]));
+  [...new Set([...inFiles.keys(), ...inKeys.keys()])]
+    .map((id) => resolve(id, inFiles.get(id), inKeys.get(id)))
     .filter(Boolean)
     .sort((a, b) => a.order - b.order)
     .forEach((item) => place(item.id, item));
-  await Promise.all(folders.filter((id) => !texts.has(id)).map((id) => files.remove(folderOf(id))));
+  await Promise.all(folders.filter((id) => !items.has(id)).map((id) => files.remove(folderOf(id))));
 
   return {
     add,
