@@ -96,7 +96,8 @@ export function firmsOnOneServer() {
 
   return async (settings) => {
     // Each opens two minutes after the last, which keeps their sign-ins under the rate limit.
-    server.clock.set(at(-1000 + 2 * opened++));
+    const opening = at(-1000 + 2 * opened++);
+    server.clock.set(opening);
     const owner = await signUpOwner(server, settings);
     const ana = await addMember(server, owner, { name: 'Ana' });
     const site = await addSite(owner, { notes: 'Gate 4711' });
@@ -105,7 +106,11 @@ export function firmsOnOneServer() {
     server.clock.set(MORNING);
     return {
       ...{ server, owner, ana, site, template },
-      hire: (options) => addMember(server, owner, options),
+      async hire(options) {
+        const now = server.clock.now();
+        server.clock.set(opening);
+        return addMember(server, owner, options).finally(() => server.clock.set(now));
+      },
       plan: (changes) => owner.put(`/visits/${randomUUID()}`, { ...usual, scheduledAt: MORNING, ...changes }),
       schedule: (changes) =>
         owner.post('/schedules', {
