@@ -36,7 +36,7 @@ export default function OutboxRow({ row, onRetry, onDiscard }) {
   const tone = failed ? tones.danger : tones.neutral;
   const time =
     state === 'waiting' &&
-    new Date(nextTryAt).toLocaleTimeString(i18n.language, { hour: 'numeric', minute: '2-digit' });
+    new Date(nextTryAt).toLocaleTimeString(i18n.language, { hourCycle: 'h23', hour: '2-digit', minute: '2-digit' });
 
   return (
     <View style={styles.row}>

@@ -7,7 +7,7 @@ import OutboxRow from '../molecules/OutboxRow';
 import RowCard from '../molecules/RowCard';
 
 const TONES = { failed: tones.danger, sending: tones.primary, waiting: tones.warning };
-const WHEN = { weekday: 'short', day: 'numeric', month: 'short', hour: 'numeric', minute: '2-digit' };
+const WHEN = { weekday: 'short', day: 'numeric', month: 'short', hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
 
 /** One visit's unsent work. `onRetry(row)` and `onDiscard(row)` act on a line of failed items. */
 export default function OutboxCard({ group, onRetry, onDiscard }) {
