@@ -8,7 +8,8 @@ const RESIZE_TRIES = 2;
 async function paintAndKeep({ folder, payload }, { files, easel, stamped }) {
   const layoutFor = stamped ? (size) => stampLayout({ ...payload.stamp, photo: payload, ...size }) : null;
   const { photo, thumbnail, width, height } = await paintPhoto({
-    uri: await files.uri(payload.path),
+    files,
+    path: payload.path,
     layoutFor,
     easel,
   });

@@ -24,12 +24,12 @@ async function drawStamp({ picture, layout, easel }, darkroom) {
 }
 
 /**
- * Makes the upright, resized photo and its thumbnail from the file at `uri`, stamped if `layoutFor(size)`
+ * Makes the upright, resized photo and its thumbnail from the file at `path`, stamped if `layoutFor(size)`
  * is given. Resolves with `{photo, thumbnail, width, height}`, the first two for `files.keep`.
  */
-export const paintPhoto = ({ uri, layoutFor, easel }) =>
+export const paintPhoto = ({ files, path, layoutFor, easel }) =>
   inDarkroom(async (darkroom) => {
-    const original = await darkroom.open(uri);
+    const original = await darkroom.open(await files.uri(path));
     const size = fitWithin(original, PHOTO_EDGE);
     const picture = await darkroom.shrink(original, size);
     darkroom.release(original);

@@ -12,8 +12,8 @@ function drawStamp(context, { band, ink, lines }) {
   }
 }
 
-export async function paintPhoto({ uri, layoutFor }) {
-  const original = await createImageBitmap(await (await fetch(uri)).blob());
+export async function paintPhoto({ files, path, layoutFor }) {
+  const original = await createImageBitmap(await files.blob(path));
   const size = fitWithin(original, PHOTO_EDGE);
   return withCanvasOf(original, size, async (canvas, context) => {
     original.close();
