@@ -1,17 +1,12 @@
 import { availableParallelism } from 'node:os';
-import { Piscina } from 'piscina';
+import { workerPool } from '../workerPool.js';
 import { sharp, whenFree } from './sharp.js';
 
-export const MOST_MEGAPIXELS = 52;
+const MOST_MEGAPIXELS = 52;
 // A progressive JPEG cannot be decoded row by row, so it takes far more memory.
-export const MOST_PROGRESSIVE_MEGAPIXELS = 16;
+const MOST_PROGRESSIVE_MEGAPIXELS = 16;
 
-const workers = new Piscina({
-  filename: new URL('./checkWorker.js', import.meta.url).href,
-  minThreads: 0,
-  maxThreads: Math.min(3, availableParallelism()),
-  idleTimeout: 30_000,
-});
+const workers = workerPool(new URL('./checkWorker.js', import.meta.url), Math.min(3, availableParallelism()));
 
 const isJpeg = (bytes) => bytes[0] === 0xff && bytes[1] === 0xd8 && bytes[2] === 0xff;
 

@@ -2,14 +2,15 @@ import { PHOTO_EDGE, PHOTO_QUALITY, THUMBNAIL_EDGE, THUMBNAIL_QUALITY, fitWithin
 import { stampLayout } from '@proof/domain/stamp/stampLayout';
 import { drawCopy } from '../../external/images/drawCopy.js';
 
-const KINDS = {
+export const COPY_KINDS = {
+  small: { edge: 340, quality: 0.6 },
   thumbnail: { edge: THUMBNAIL_EDGE, quality: THUMBNAIL_QUALITY },
   print: { edge: 2 * THUMBNAIL_EDGE, quality: THUMBNAIL_QUALITY },
   display: { edge: PHOTO_EDGE, quality: PHOTO_QUALITY },
 };
 
 async function makeCopy({ media, log }, key, { kind, photo, site, language }) {
-  const { edge, quality } = KINDS[kind];
+  const { edge, quality } = COPY_KINDS[kind];
   const size = fitWithin(photo, edge);
   const stamp = photo.stamped ? null : stampLayout({ photo, site, language, ...size });
   const copy = await drawCopy(() => media.read(photo.storagePath), { ...size, quality, stamp });
@@ -19,8 +20,8 @@ async function makeCopy({ media, log }, key, { kind, photo, site, language }) {
 }
 
 /**
- * An upright, stamped copy of a photo: its `thumbnail`, a `print` for reports with few photos, or a `display` for
- * the full screen. Each is made when first asked for, so that uploads never wait for one.
+ * An upright, stamped copy of a photo: its `thumbnail`, a `display` for the full screen, or a `small` or `print` one
+ * for a report. Each is made when first asked for, so that uploads never wait for one.
  */
 export function photoCopy(deps, request) {
   const { kind, photo } = request;
