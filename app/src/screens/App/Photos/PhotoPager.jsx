@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Gallery } from 'react-native-zoom-toolkit';
 import { space } from '../../../core/theme';
 import PhotoPage from './PhotoPage';
@@ -23,7 +24,7 @@ export default function PhotoPager({ photos, index, onShow }) {
   }
 
   return (
-    <View style={styles.pager} onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}>
+    <GestureHandlerRootView style={styles.pager} onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}>
       <Gallery
         ref={gallery}
         data={photos}
@@ -36,7 +37,7 @@ export default function PhotoPager({ photos, index, onShow }) {
         tapOnEdgeToItem={false}
         onIndexChange={follow}
       />
-    </View>
+    </GestureHandlerRootView>
   );
 }
 
