@@ -1,5 +1,5 @@
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { Platform, RefreshControl } from 'react-native';
 import App from '../../App';
 import { fakePicker } from '../fakes/@react-native-community/datetimepicker';
 
@@ -10,9 +10,11 @@ const isControl = ({ type, props }) =>
 const isDisabled = ({ props }) => props['aria-disabled'] ?? props.accessibilityState?.disabled;
 const controlAround = (element) => element && (isControl(element) ? element : controlAround(element.parent));
 
-/** The control with this accessible name, or else with this text in it. A dialog comes after what it covers. */
+/** The control with this accessible name, or else with this text in it. An open dialog covers all the others. */
 export function control(name) {
-  const matches = [screen.queryAllByLabelText(name), screen.queryAllByText(name)];
+  const dialog = screen.UNSAFE_queryAllByType('Modal').at(-1);
+  const area = dialog ? within(dialog) : screen;
+  const matches = [area.queryAllByLabelText(name), area.queryAllByText(name)];
   const controls = new Set(matches.flat().map(controlAround).filter(Boolean));
   const found =
     controls.size > 1 ? screen.UNSAFE_root.findAll((element) => controls.has(element)).at(-1) : [...controls][0];
@@ -61,6 +63,8 @@ export const gone = (text) =>
   until(() => {
     if (screen.queryAllByText(text).length > 0) throw new Error(`${text} is still shown`);
   });
+
+export const pullToRefresh = () => fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
 
 export async function goTo(drawerLabel) {
   await press('Open menu');

@@ -5,7 +5,9 @@ import { AppState } from 'react-native';
 import { wire } from './wire';
 
 const FAKES = path.join(__dirname, '../fakes');
-const fakeFiles = readdirSync(FAKES, { recursive: true }).filter((file) => /\.jsx?$/.test(file));
+const fakes = readdirSync(FAKES, { recursive: true })
+  .filter((file) => /\.jsx?$/.test(file))
+  .map((file) => require(path.join(FAKES, file)));
 
 configure({ asyncUtilTimeout: 30_000 });
 
@@ -14,5 +16,5 @@ beforeEach(async () => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   AppState.currentState = 'active';
   wire.reset();
-  for (const file of fakeFiles) await require(path.join(FAKES, file)).resetFake?.();
+  for (const fake of fakes) await fake.resetFake?.();
 });
