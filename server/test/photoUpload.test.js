@@ -120,10 +120,12 @@ test('too many bytes or pixels are refused', async () => {
   assert.deepEqual(await refused(visit.tryToShoot({ bytes }), 413, 'too_large'), { file: 'too_many_pixels' });
 });
 
-test('uploads beyond the memory allowance wait on disk, and arrive unchanged', async () => {
+test('uploads too large or too many for memory wait on disk, and arrive unchanged', async () => {
   const { owner, visit } = await setUp();
   const picture = await makeJpeg();
-  const files = ['a', 'b', 'c'].map((fill) => Buffer.concat([picture, Buffer.alloc(14_000_000, fill)]));
+  const files = Array.from({ length: 50 }, (_, index) =>
+    Buffer.concat([picture, Buffer.alloc(index < 2 ? 5_000_000 : 200_000 - index, index)]),
+  );
   const photos = await Promise.all(files.map((bytes) => visit.shoot({ bytes })));
   for (const [index, { id }] of photos.entries()) {
     assert.equal(sha256Of(await owner.get(`/photos/${id}/file`)), sha256Of(files[index]));

@@ -1,17 +1,11 @@
 import { Piscina } from 'piscina';
 
 const IDLE_MS = 30_000;
-const LONGEST_TASK_MS = 60_000;
 
 /** Worker threads for one module. They start on demand, and give their memory back when idle. */
 export function workerPool(moduleUrl, maxThreads) {
   const pool = new Piscina({ filename: moduleUrl.href, minThreads: 0, maxThreads, idleTimeout: IDLE_MS });
   // A worker that dies between tasks is replaced. Unheard, its error would end the server.
   pool.on('error', (error) => process.emitWarning(error));
-  return {
-    isRunning: () => pool.threads.length > 0,
-    // Aborting a task ends its worker, so one that is stuck cannot hold up those behind it.
-    run: (task, options) => pool.run(task, { ...options, signal: AbortSignal.timeout(LONGEST_TASK_MS) }),
-    close: () => pool.destroy(),
-  };
+  return pool;
 }

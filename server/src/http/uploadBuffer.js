@@ -4,61 +4,49 @@ import { dirname, join } from 'node:path';
 import pLimit from 'p-limit';
 import { scratchFolder } from '../external/media/scratch.js';
 
-const MOST_BYTES_IN_MEMORY = 24 * 1024 * 1024;
-const readBackInTurn = pLimit(4);
-let bytesInMemory = 0;
+const SLOTS = 32;
+const SLOT_BYTES = 2 * 1024 * 1024;
 
-/** One buffer that shares its memory with no other, so that it can be lent to a worker thread. */
-function joined(chunks, length) {
-  const bytes = Buffer.allocUnsafeSlow(length);
-  chunks.reduce((at, chunk) => at + chunk.copy(bytes, at), 0);
-  return bytes;
-}
+// Reused, since a fresh buffer for each upload keeps the garbage collector busier than the upload itself. Shared, so
+// that a worker thread can read one without a copy. The system commits only the pages that get written.
+const freeSlots = Array.from({ length: SLOTS }, () => Buffer.from(new SharedArrayBuffer(SLOT_BYTES)));
+const readBackInTurn = pLimit(3);
 
 /**
- * Holds one upload while it arrives. It stays in memory until all the uploads under way fill their allowance, and
- * then waits on disk, so that any number of slow phones costs the same memory and none has to wait for another.
+ * Holds one upload while it arrives: in memory if it fits a free slot, and on disk otherwise. So any number of slow
+ * phones costs the same memory, and none has to wait for another. The bytes are good only until `discard`.
  */
 export function uploadBuffer(config) {
-  const chunks = [];
-  let counted = 0;
+  let slot = freeSlots.pop();
+  let length = 0;
   let spill = null;
 
-  function stopCounting() {
-    bytesInMemory -= counted;
-    counted = 0;
+  function giveSlotBack() {
+    if (slot) freeSlots.push(slot);
+    slot = undefined;
   }
 
   async function moveToDisk() {
     const path = join(scratchFolder(config), randomUUID());
     await mkdir(dirname(path), { recursive: true });
     spill = { path, handle: await open(path, 'wx') };
-    await spill.handle.writeFile(chunks.splice(0));
-    stopCounting();
-  }
-
-  async function readBack() {
-    const bytes = await readFile(spill.path);
-    return bytes.length === bytes.buffer.byteLength ? bytes : joined([bytes], bytes.length);
+    if (slot) await spill.handle.writeFile(slot.subarray(0, length));
+    giveSlotBack();
   }
 
   return {
     async fillFrom(stream) {
+      if (!slot) await moveToDisk();
       for await (const chunk of stream) {
-        if (!spill && bytesInMemory + chunk.length > MOST_BYTES_IN_MEMORY) await moveToDisk();
-        if (spill) {
-          await spill.handle.writeFile(chunk);
-        } else {
-          chunks.push(chunk);
-          counted += chunk.length;
-          bytesInMemory += chunk.length;
-        }
+        if (slot && length + chunk.length > SLOT_BYTES) await moveToDisk();
+        if (slot) length += chunk.copy(slot, length);
+        else await spill.handle.writeFile(chunk);
       }
     },
     withBytes: (use) =>
-      spill ? readBackInTurn(async () => use(await readBack())) : use(joined(chunks.splice(0), counted)),
+      slot ? use(slot.subarray(0, length)) : readBackInTurn(async () => use(await readFile(spill.path))),
     async discard() {
-      stopCounting();
+      giveSlotBack();
       if (!spill) return;
       await spill.handle.close();
       await rm(spill.path, { force: true });

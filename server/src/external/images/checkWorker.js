@@ -1,10 +1,8 @@
 // Runs in a worker thread; see inspectJpeg.js.
-import { createHash } from 'node:crypto';
-import { move, transferableSymbol, valueSymbol } from 'piscina';
+import { hash } from 'node:crypto';
 import { walksToTheEnd } from './walkJpeg.js';
 
-export default function check(buffer) {
-  const bytes = Buffer.from(buffer);
-  const result = { buffer, sha256: createHash('sha256').update(bytes).digest('hex'), whole: walksToTheEnd(bytes) };
-  return move({ [transferableSymbol]: [buffer], [valueSymbol]: result });
+export default function check({ buffer, byteOffset, length }) {
+  const bytes = Buffer.from(buffer, byteOffset, length);
+  return { sha256: hash('sha256', bytes), whole: walksToTheEnd(bytes) };
 }

@@ -21,20 +21,15 @@ const decodesCleanly = (bytes) =>
     () => false,
   );
 
-async function measure(bytes, provenWhole) {
-  const header = isJpeg(bytes) && (await readHeader(bytes));
+async function judge(bytes, header, provenWhole) {
   if (!header) return { fault: 'not_a_jpeg' };
   const max = header.isProgressive ? MOST_PROGRESSIVE_MEGAPIXELS : MOST_MEGAPIXELS;
   if (header.width * header.height > max * 1e6) return { fault: 'too_many_pixels', max };
   return provenWhole || (await decodesCleanly(bytes)) ? header.autoOrient : { fault: 'not_a_jpeg' };
 }
 
-/**
- * Hashes a file and proves it a whole JPEG, off the main thread. Gives `{bytes, sha256}` with the upright `width`
- * and `height`, or with a `fault`. The buffer must be the only one on its memory: it is lent, and comes back as `bytes`.
- */
-export async function inspectJpeg({ buffer: lent }) {
-  const { buffer, sha256, whole } = await workers.run(lent, { transferList: [lent] });
-  const bytes = Buffer.from(buffer);
-  return { bytes, sha256, ...(await measure(bytes, whole)) };
+/** Hashes a file and proves it a whole JPEG, off the main thread: `sha256`, with the upright size or a `fault`. */
+export async function inspectJpeg(bytes) {
+  const [{ sha256, whole }, header] = await Promise.all([workers.run(bytes), isJpeg(bytes) && readHeader(bytes)]);
+  return { sha256, ...(await judge(bytes, header, whole)) };
 }

@@ -39,7 +39,8 @@ export async function s3Media({ endpoint, bucket, ...credentials }) {
   }
 
   return {
-    put: async (key, bytes) => void (await ask(() => client.putObject(key, bytes))),
+    // Copied, since fetch refuses the shared memory in which an upload arrives.
+    put: async (key, bytes) => void (await ask(() => client.putObject(key, Buffer.from(bytes)))),
     read,
     // Read whole, since the client's timeout would otherwise cut off a download to a slow phone.
     stream: async (key) => Readable.from([await read(key)]),

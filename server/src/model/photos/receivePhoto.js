@@ -89,7 +89,7 @@ async function record(deps, trx, seq, { actor, facts, hasOwnId, deviceTime }) {
 export async function receivePhoto(deps, { actor, visitId, fields, bytes, deviceTime }) {
   const file = await wholeJpeg(bytes, fields.sha256);
   const facts = describe({ actor, visitId, fields, file, now: deps.clock.now().toISOString() });
-  await deps.media.put(facts.storagePath, file.bytes);
+  await deps.media.put(facts.storagePath, bytes);
 
   const upload = { actor, facts, hasOwnId: Boolean(fields.id), deviceTime };
   const { answer, isNew, visit } = await deps.db
