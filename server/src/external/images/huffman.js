@@ -16,41 +16,53 @@ function acStep(length, symbol) {
   return (length + size) | (((symbol >> 4) + 1) << PASSED_SHIFT);
 }
 
-/** The step and the length of the code that each 16 bits begin with. */
-function listCodes(definition, stepOf) {
-  const steps = new Uint16Array(1 << LONGEST_CODE);
-  const lengths = new Uint8Array(1 << LONGEST_CODE);
+const lengths = new Uint8Array(1 << LONGEST_CODE);
+
+/** Fills in the step, and the length of the code, that each 16 bits begin with. False for a table that is not valid. */
+function listCodes(single, definition, stepOf) {
   let [from, symbolAt] = [0, LONGEST_CODE];
   for (let length = 1; length <= LONGEST_CODE; length += 1) {
     for (let count = definition[length - 1]; count > 0; count -= 1) {
       const to = from + (1 << (LONGEST_CODE - length));
       const step = stepOf(length, definition[symbolAt]);
-      if (to >= steps.length || step === 0) return null;
-      steps.fill(step, from, to);
+      if (to >= single.length || step === 0) return false;
+      single.fill(step, from, to);
       lengths.fill(length, from, to);
-      [from, symbolAt] = [to, symbolAt + 1];
+      from = to;
+      symbolAt += 1;
     }
   }
-  return { steps, lengths };
+  single.fill(0, from);
+  lengths.fill(0, from);
+  return true;
 }
 
 /** For each window of bits, the sum of all the steps whose codes lie within it. */
-function joinSteps({ steps, lengths }) {
-  const joined = new Uint16Array(1 << WINDOW_BITS);
+function joinSteps({ single, joined }) {
   for (let window = 0; window < joined.length; window += 1) {
     let total = 0;
     for (let skipped = 0; skipped < WINDOW_BITS && !(total & ENDS_BLOCK); skipped = total & BITS_MASK) {
       const code = (window << (LONGEST_CODE - WINDOW_BITS + skipped)) & 0xffff;
       if (lengths[code] === 0 || skipped + lengths[code] > WINDOW_BITS) break;
-      total += steps[code];
+      total += single[code];
     }
     joined[window] = total;
   }
-  return joined;
 }
 
-/** `definition` is a table as the file gives it: 16 counts, then the symbols. Null if it is not a valid one. */
-export function huffmanTable(definition, isAc) {
-  const codes = listCodes(definition, isAc ? acStep : dcStep);
-  return codes && { single: codes.steps, joined: isAc ? joinSteps(codes) : null };
+// One table for each place that a file can name, refilled for every file, since making them anew is slow.
+const PLACES = [0x00, 0x01, 0x02, 0x03, 0x10, 0x11, 0x12, 0x13];
+const tables = new Map(
+  PLACES.map((place) => [
+    place,
+    { single: new Uint16Array(1 << LONGEST_CODE), joined: new Uint16Array(1 << WINDOW_BITS) },
+  ]),
+);
+
+/** `definition` is 16 counts and then the symbols. The table is good until its place is defined again. Null if invalid. */
+export function huffmanTable(place, definition) {
+  const [table, isAc] = [tables.get(place), place >= 0x10];
+  if (!table || !listCodes(table.single, definition, isAc ? acStep : dcStep)) return null;
+  if (isAc) joinSteps(table);
+  return table;
 }

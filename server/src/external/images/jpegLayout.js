@@ -1,19 +1,13 @@
-import { LRUCache } from 'lru-cache';
 import { huffmanTable } from './huffman.js';
 
 const [BASELINE, EXTENDED, HUFFMAN, SCAN, QUANTISATION, RESTARTS, COMMENT] = [0xc0, 0xc1, 0xc4, 0xda, 0xdb, 0xdd, 0xfe];
 const isMetadata = (marker) => marker >> 4 === 0xe || marker === COMMENT;
 
-// Most cameras and phones use the standard's four tables.
-const knownTables = new LRUCache({ max: 16 });
-
 function readHuffmanTables(segment, tables) {
   for (let at = 0; at < segment.length;) {
     const end = at + 17 + segment.subarray(at + 1, at + 17).reduce((sum, count) => sum + count, 0);
-    const key = segment.toString('latin1', at, end);
-    const table = knownTables.get(key) ?? huffmanTable(segment.subarray(at + 1, end), segment[at] >> 4 === 1);
+    const table = huffmanTable(segment[at], segment.subarray(at + 1, end));
     if (!table || end > segment.length) return false;
-    knownTables.set(key, table);
     tables.set(segment[at], table);
     at = end;
   }
