@@ -43,8 +43,8 @@ export function uploadBuffer(config) {
         else await spill.handle.writeFile(chunk);
       }
     },
-    withBytes: (use) =>
-      slot ? use(slot.subarray(0, length)) : readBackInTurn(async () => use(await readFile(spill.path))),
+    withBytes: (receive) =>
+      slot ? receive(slot.subarray(0, length)) : readBackInTurn(async () => receive(await readFile(spill.path))),
     async discard() {
       giveSlotBack();
       if (!spill) return;

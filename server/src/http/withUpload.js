@@ -38,8 +38,8 @@ async function readParts(request, file, mostBytes) {
   return fields;
 }
 
-/** Reads a multipart body of `schema`'s fields and one `file`, and gives `use` the fields and the file's bytes. */
-export async function withUpload({ request, deps }, { schema, mostBytes }, use) {
+/** Reads a multipart body of `schema`'s fields and one `file`, and gives `handle` the fields and the file's bytes. */
+export async function withUpload({ request, deps }, { schema, mostBytes }, handle) {
   if (!request.isMultipart()) throw invalid({ file: { code: 'required' } });
   if (request.headers['content-length'] > mostBytes + ROOM_FOR_FIELDS) throw tooLarge(mostBytes);
   const file = uploadBuffer(deps.config);
@@ -48,7 +48,7 @@ export async function withUpload({ request, deps }, { schema, mostBytes }, use) 
       throw explain(error, mostBytes);
     });
     const fields = checked(schema, given);
-    return await file.withBytes((bytes) => use(fields, bytes));
+    return await file.withBytes((bytes) => handle(fields, bytes));
   } finally {
     await file.discard();
   }
