@@ -3,8 +3,9 @@ import { useCachedQuery } from '../useCachedQuery';
 import { useWorkspace } from '../useWorkspace';
 
 const SIZES = {
-  thumbnail: { local: 'thumbnailPath', keptMs: 5 * 60_000 },
-  display: { local: 'path', keptMs: 10_000 },
+  thumbnail: { local: 'thumbnailPath' },
+  // Swiping through sixty full pictures must not keep them all.
+  display: { local: 'path', options: { gcTime: 10_000 } },
 };
 
 /**
@@ -21,7 +22,7 @@ export function usePicture(photo, size) {
     enabled: Boolean(photo),
     persist: false,
     staleTime: 'static',
-    gcTime: SIZES[size].keptMs,
+    ...SIZES[size].options,
     // The stamped file replaces the original without a blank moment between them.
     placeholderData: (source, earlier) => (earlier?.queryKey[1] === photo?.id ? source : undefined),
   });

@@ -53,7 +53,10 @@ function PhotoTile({ photo, offsets, columns, paired, onOpen }) {
   );
 }
 
-export default memo(PhotoTile);
+// Each change to a visit makes new photo objects, and must not redraw sixty tiles that look the same.
+const appearance = ({ photo, columns }) => [markOf(photo), photo.caption, photo.local?.thumbnailPath, columns].join();
+
+export default memo(PhotoTile, (before, after) => appearance(before) === appearance(after));
 
 const styles = StyleSheet.create({
   cell: { padding: TILE_GAP / 2 },

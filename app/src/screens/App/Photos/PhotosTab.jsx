@@ -14,6 +14,7 @@ import { space, tones } from '../../../core/theme';
 import { useCameraPermission } from '../../../hooks/capture/useCameraPermission';
 import { useLowStorage } from '../../../hooks/capture/useLowStorage';
 import { isOnSite } from '../../../hooks/capture/useVisitPhotos';
+import { useWhileFocused } from '../../../hooks/capture/useWhileFocused';
 import { useFieldVisit } from '../../../hooks/useFieldVisit';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import VisitGallery from './VisitGallery';
@@ -25,6 +26,7 @@ export default function PhotosTab({ visitId }) {
   const { data: visit, refresh, refreshing } = useFieldVisit(visitId);
   const permission = useCameraPermission();
   const lowStorage = useLowStorage(visit?.photos.length);
+  const shownVisit = useWhileFocused(visit);
   if (!visit) return null;
 
   const countOf = (phase) => photosOfPhase(visit.photos, phase).length;
@@ -59,7 +61,7 @@ export default function PhotosTab({ visitId }) {
         ))}
       </View>
       {visit.photos.length > 0 ? (
-        <VisitGallery visit={visit} />
+        <VisitGallery visit={shownVisit} />
       ) : (
         <Caption style={styles.hint}>{t('photos.hint')}</Caption>
       )}

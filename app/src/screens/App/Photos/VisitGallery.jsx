@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { groupByPhase, pairPhotos } from '@proof/domain/photo/arrangePhotos';
@@ -9,7 +9,7 @@ import { size, space } from '../../../core/theme';
 import PhotoTile from './PhotoTile';
 
 /** Matched pairs side by side, then every photo by phase. */
-export default function VisitGallery({ visit }) {
+function VisitGallery({ visit }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const wide = useWindowDimensions().width >= size.content;
@@ -40,5 +40,7 @@ export default function VisitGallery({ visit }) {
     </View>
   );
 }
+
+export default memo(VisitGallery);
 
 const styles = StyleSheet.create({ gallery: { gap: space.lg } });
