@@ -59,12 +59,11 @@ afterEach(() => {
 /** One run of the app. Once `diesAt(step)` is true of a native call, that call and all later ones never happen. */
 async function startApp() {
   const app = { dead: false, diesAt: () => false };
-  let stopWorkshop;
   const death = new Promise((resolve) => {
     app.kill = () => {
       app.dead = true;
       running.delete(app);
-      stopWorkshop();
+      app.stopWorkshop();
       app.workspace.close();
       resolve();
     };
@@ -102,7 +101,7 @@ async function startApp() {
 
   const easel = createRef();
   render(<StampEasel ref={easel} />);
-  stopWorkshop = runWorkshop({ fieldWork, files, easel: easel.current });
+  app.stopWorkshop = runWorkshop({ fieldWork, files, easel: easel.current });
   running.add(app);
 
   app.shoot = (picture) => {

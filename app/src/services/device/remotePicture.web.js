@@ -1,14 +1,10 @@
 import { http } from '../api/http';
+import { dataUriOf } from './dataUri.web';
 
 const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 // An <img> cannot send the token. A data: address, unlike an object URL, is freed with whatever holds it.
 export async function remotePicture(path) {
   const { data } = await http.get(path, { responseType: 'blob', timeout: DOWNLOAD_TIMEOUT_MS });
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve({ uri: reader.result });
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(data);
-  });
+  return { uri: await dataUriOf(data) };
 }
