@@ -1,5 +1,4 @@
-export const OWNERS = ['owner'];
-export const MANAGERS = [...OWNERS, 'manager'];
+export const MANAGERS = ['owner', 'manager'];
 export const STAFF = [...MANAGERS, 'crew'];
 export const CLIENTS = ['client'];
 export const EVERYONE = [...STAFF, ...CLIENTS];

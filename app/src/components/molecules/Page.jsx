@@ -4,13 +4,12 @@ import { space } from '../../core/theme';
 import { layout } from '../../styles/layout';
 import PinnedFooter from './PinnedFooter';
 
-export default function Page({ children, onRefresh, refreshing = false, footer, bottomInset = true, scrollRef }) {
+export default function Page({ children, onRefresh, refreshing = false, footer, bottomInset = true }) {
   const { bottom } = useSafeAreaInsets();
   const inset = bottomInset ? bottom : 0;
   return (
     <View style={layout.page}>
       <ScrollView
-        ref={scrollRef}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />}
