@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { test } from 'node:test';
@@ -46,6 +47,18 @@ test('SIGTERM lets an upload in flight finish, and it is there after the restart
   assert.equal(await exit, 0);
   const owner = caller(await serve(t, settings), firm.owner.token);
   assert.equal((await owner.get(visit.path)).photos.length, 1);
+});
+
+test('SIGTERM sent to npm stops the server that it started', async (t) => {
+  const env = { ...process.env, ...(await emptySettings()) };
+  const npm = spawn('npm', ['run', 'serve'], { cwd: new URL('../..', import.meta.url), env, detached: true });
+  t.after(() => npm.exitCode === 0 || process.kill(-npm.pid, 'SIGKILL'));
+  let output = '';
+  npm.stdout.on('data', (text) => (output += text));
+  const url = await eventually(() => /running at (\S+)\n/.exec(output)?.[1]);
+  npm.kill('SIGTERM');
+  assert.deepEqual(await once(npm, 'exit'), [0, null]);
+  await assert.rejects(fetch(`${url}/health`));
 });
 
 test('with SMTP set, even the fullest log is JSON and holds no token, code or search', async (t) => {
