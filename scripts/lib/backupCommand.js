@@ -10,7 +10,7 @@ export const backupCommand = ({ name, done, paths }, action) =>
     // npm runs scripts from the package's root, and keeps the folder where the command was typed in INIT_CWD.
     const folder = path.resolve(process.env.INIT_CWD ?? '.', paths[0]);
     const config = readConfig(process.env);
-    await ensureInstalled();
+    await ensureInstalled({ needsDevTools: false });
     const { tables, files, createdAt } = await action(config, folder);
     const records = Object.values(tables).reduce((sum, count) => sum + count, 0);
     console.log(`${done} ${folder}: ${records} records and ${files} files, as of ${createdAt}.`);
