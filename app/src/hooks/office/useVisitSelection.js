@@ -2,6 +2,10 @@ import { useState } from 'react';
 import { visitsApi } from '../../services/api/visits';
 import { useToast } from '../useToast';
 
+// A rained-off morning may already count as missed by the time that it is moved.
+const UNSTARTED = ['scheduled', 'missed'];
+export const canPick = ({ state }) => UNSTARTED.includes(state);
+
 const NOTHING = { list: null, ids: null };
 
 /** The visits picked from a list. `ids` is null until picking starts, and again once the list's filters change. */
@@ -16,7 +20,7 @@ export function useVisitSelection(filters) {
   // The day may run on into pages that have not been loaded.
   const addDay = (date) =>
     visitsApi
-      .all({ ...filters, from: date, to: date, state: 'scheduled' })
+      .all({ ...filters, from: date, to: date, state: UNSTARTED.join() })
       .then((visits) => update((ids) => [...new Set([...ids, ...visits.map(({ id }) => id)])]), showError);
 
   return {

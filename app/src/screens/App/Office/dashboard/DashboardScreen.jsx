@@ -4,6 +4,8 @@ import Page from '../../../../components/molecules/Page';
 import { lastDays } from '../../../../helpers/periods';
 import { useDashboard } from '../../../../hooks/office/useDashboard';
 import { useToday } from '../../../../hooks/office/useToday';
+import { usePull } from '../../../../hooks/usePull';
+import { useRefreshAll } from '../../../../hooks/useRefreshAll';
 import LiveArea from '../shared/LiveArea';
 import PeriodChip from '../shared/PeriodChip';
 import ScopeChips from '../shared/ScopeChips';
@@ -16,10 +18,11 @@ export default function DashboardScreen({ navigation, route }) {
   const { from = lastWeek.from, to = lastWeek.to, clientId, siteId, teamId } = route.params ?? {};
   const filters = { from, to, clientId, siteId, teamId };
   const query = useDashboard(filters);
+  const { refresh, refreshing } = usePull(useRefreshAll());
   const openVisits = (narrowed) => navigation.push('History', { ...filters, ...narrowed });
   return (
     <LiveArea>
-      <Page onRefresh={query.refresh} refreshing={query.refreshing}>
+      <Page onRefresh={refresh} refreshing={refreshing}>
         <NextStep />
         <Cluster>
           <PeriodChip period={filters} onChange={navigation.setParams} />

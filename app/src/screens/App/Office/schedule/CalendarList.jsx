@@ -9,7 +9,7 @@ import CardList from '../../../../components/organisms/CardList';
 import VisitCard from '../../../../components/organisms/VisitCard';
 import { withDayHeadings } from '../../../../helpers/byDay';
 import { useVisitPages } from '../../../../hooks/office/useVisits';
-import { useVisitSelection } from '../../../../hooks/office/useVisitSelection';
+import { canPick, useVisitSelection } from '../../../../hooks/office/useVisitSelection';
 
 import LiveArea from '../shared/LiveArea';
 import ScopeChips from '../shared/ScopeChips';
@@ -28,10 +28,10 @@ export default function CalendarList({ date, days, scope, onChange, viewChips, a
 
   function renderDay({ date: day }) {
     const title = formatDate(day, i18n.language, 'weekday');
-    const canPick = query.items.some((visit) => visit.date === day && visit.state === 'scheduled');
+    const anyToPick = query.items.some((visit) => visit.date === day && canPick(visit));
     return (
       <DayHeading title={title}>
-        {canPick && (
+        {anyToPick && (
           <ActionButton
             kind="plain"
             label={t(picking ? 'office.select.day' : 'office.select.start')}
@@ -44,7 +44,7 @@ export default function CalendarList({ date, days, scope, onChange, viewChips, a
   }
 
   function renderVisit(visit) {
-    const pick = visit.state === 'scheduled' ? () => selection.toggle(visit.id) : undefined;
+    const pick = canPick(visit) ? () => selection.toggle(visit.id) : undefined;
     if (picking) return <VisitCard visit={visit} selected={pick && selection.ids.includes(visit.id)} onPress={pick} />;
     return (
       <VisitCard

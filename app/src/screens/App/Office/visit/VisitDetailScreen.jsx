@@ -2,6 +2,8 @@ import Loaded from '../../../../components/molecules/Loaded';
 import Page from '../../../../components/molecules/Page';
 import { isManager } from '../../../../data/roles';
 import { useVisit } from '../../../../hooks/office/useVisits';
+import { usePull } from '../../../../hooks/usePull';
+import { useRefreshAll } from '../../../../hooks/useRefreshAll';
 import { useSession } from '../../../../hooks/useSession';
 import LiveArea from '../shared/LiveArea';
 import ChecklistSection from './ChecklistSection';
@@ -17,11 +19,12 @@ import VisitActions from './VisitActions';
 export default function VisitDetailScreen({ route }) {
   const manages = isManager(useSession().user);
   const query = useVisit(route.params.id);
+  const { refresh, refreshing } = usePull(useRefreshAll());
   return (
     <Loaded query={query}>
       {(visit) => (
         <LiveArea filters={{ siteId: visit.siteId, from: visit.date, to: visit.date }}>
-          <Page onRefresh={query.refresh} refreshing={query.refreshing}>
+          <Page onRefresh={refresh} refreshing={refreshing}>
             <SummarySection visit={visit} />
             <FlagNotices visit={visit} />
             {visit.heldCount > 0 && <HeldWorkSection visit={visit} />}

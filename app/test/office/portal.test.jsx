@@ -1,0 +1,52 @@
+import { monthBefore, monthName } from '../../src/helpers/periods';
+import { gone, openApp, press, pullToRefresh, see } from '../support/app';
+import { createFirm } from '../support/company';
+import { serverForTests } from '../support/server';
+
+const server = serverForTests();
+
+async function firmWithContact() {
+  const firm = await createFirm(server);
+  const ana = await firm.hire('Ana Ruiz');
+  return { firm, ana, contact: await firm.hire('Carla Client', { role: 'client', clientId: firm.client.id }) };
+}
+
+test('acceptance 11: a client sees their own visit go live, and nothing of another client’s', async () => {
+  const { firm, ana, contact } = await firmWithContact();
+  const ben = await firm.hire('Ben Cole');
+  const depot = await firm.addSite({ name: 'Depot', clientId: (await firm.addClient({ name: 'Other Client' })).id });
+  await firm.checkIn(ben, await firm.plan({ crew: ben, site: depot }));
+  const visit = await firm.plan({ crew: ana });
+
+  await openApp(server, contact);
+  await see('North Plaza');
+  await see('Nobody is on site right now.');
+  await firm.checkIn(ana, visit, { metresAway: 600, reason: 'Gate code is 4321' });
+  await see('In progress');
+  await gone('Depot');
+
+  await press('In progress');
+  await see('Checklist: 0 of 2');
+  await firm.checkOut(ana, visit, { note: 'Tenant was rude' });
+  await server.runJobs();
+  pullToRefresh();
+  await see('Checklist: 1 of 2');
+  await see('Download PDF');
+  for (const hidden of [/4321/, /Tenant was rude/, 'Resend report', 'From the phone app']) await gone(hidden);
+});
+
+test('a client reaches a visit of three months ago from its site and month', async () => {
+  const { firm, ana, contact } = await firmWithContact();
+  const month = monthBefore(new Date().toISOString().slice(0, 10), 3);
+  const at = `${month.to}T09:00:00Z`;
+  await firm.complete(ana, await firm.plan({ crew: ana, at }), { at, minutes: 95 });
+  await firm.checkIn(ana, await firm.plan({ crew: ana }));
+
+  await openApp(server, contact);
+  await press('North Plaza');
+  await press('Dates');
+  await press(monthName(month.from, 'en'));
+  await gone('In progress');
+  await press('Completed');
+  await see('1 h 35 min');
+});
