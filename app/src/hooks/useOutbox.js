@@ -1,8 +1,8 @@
-import { useSyncExternalStore } from 'react';
 import { useWorkspace } from './useWorkspace';
+import { useWorkspaceValue } from './useWorkspaceValue';
 
 /** `{pendingCount, failedCount, unsentCount, online, sending, paused, heldAt, sendNow}` */
 export function useOutbox() {
-  const { outbox, subscribe } = useWorkspace();
-  return { ...useSyncExternalStore(subscribe, outbox.summary), sendNow: outbox.sendNow };
+  const { outbox } = useWorkspace();
+  return { ...useWorkspaceValue(outbox.summary), sendNow: outbox.sendNow };
 }

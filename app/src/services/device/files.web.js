@@ -1,14 +1,7 @@
 import { browserStore } from './browserStore';
+import { dataUriOf } from './dataUri.web';
 
 const store = browserStore('proof-files');
-
-const dataUriOf = (blob) =>
-  new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(reader.result);
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
 
 /** The phone's files, as blobs and texts in IndexedDB. */
 export function openFiles(root) {
