@@ -251,7 +251,8 @@ test('sent photos stay until the report has gone, and the visit never flickers m
 
   phone.faultFor = () => {};
   await phone.outbox.sendNow();
-  await reportEmails();
+  await phone.settle();
+  assert.equal((await reportEmails()).length, 1);
   await wait(phone, MINUTE);
   assert.ok(!photoIds.some((id) => fileOf(phone, id)));
   assert.deepEqual([...shown], ['completed,2,true']);
