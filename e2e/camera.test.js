@@ -140,6 +140,8 @@ test('a client downloads a photo, and anyone can check it and the report without
   await screenshot(portal, 'photo-facts');
   const [download] = await Promise.all([portal.waitForEvent('download'), press(portal, 'Download')]);
   const jpeg = await readFile(await download.path());
+  await press(portal, 'Check a photo or report');
+  await see(portal, 'Choose a file');
   assert.ok(thumbnails.length > 0 && thumbnails.every((policy) => policy.includes('no-store')));
 
   const page = await stage.open(t, { path: '/app/verify' });

@@ -104,7 +104,9 @@ test('with no position the stamp says so, and a small picture is not enlarged', 
 test('a browser that cannot paint still sends the photo, and the server stamps the copy that it shows', async (t) => {
   const { page, firm, visit } = await atWork(stage, t);
   await page.evaluate(() => {
-    globalThis.createImageBitmap = () => Promise.reject(new Error('Out of memory'));
+    const { createImageBitmap: decode } = globalThis;
+    globalThis.createImageBitmap = (source) =>
+      source instanceof Blob ? Promise.reject(new Error('Out of memory')) : decode(source);
   });
   await press(page, 'Take before photos');
   await shoot(page, 1);

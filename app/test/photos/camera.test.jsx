@@ -36,7 +36,9 @@ async function shoot(number) {
 
 async function appGoes(state) {
   AppState.currentState = state;
-  const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
+  const { calls, results } = AppState.addEventListener.mock;
+  const isLive = (index) => results[index].value.remove.mock.calls.length === 0;
+  const listeners = calls.filter(([event], index) => event === 'change' && isLive(index));
   await act(async () => listeners.forEach(([, listener]) => listener(state)));
 }
 

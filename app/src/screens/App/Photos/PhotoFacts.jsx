@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { distanceM, formatDistance, hasPosition } from '@proof/domain/geo/distance';
 import { describePosition, formatMoment } from '@proof/domain/stamp/stampText';
+import ActionButton from '../../../components/atoms/ActionButton';
 import LabelledRow from '../../../components/molecules/LabelledRow';
 import Checksum from '../../../components/photos/Checksum';
 import { space } from '../../../core/theme';
@@ -11,6 +13,7 @@ import PhotoLog from './PhotoLog';
 
 export default function PhotoFacts({ photo, visit }) {
   const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
   const manager = isManager(useWorkspace().user);
   const { offsets } = visit.site;
   const distance =
@@ -37,6 +40,9 @@ export default function PhotoFacts({ photo, visit }) {
           <LabelledRow key={name} label={t(`photos.facts.${name}`)} value={value} />
         ))}
       {photo.sha256 && <Checksum value={photo.sha256} />}
+      {photo.receivedAt && (
+        <ActionButton kind="secondary" label={t('photos.verify.title')} onPress={() => navigation.navigate('Verify')} />
+      )}
       {manager && photo.receivedAt && <PhotoLog photoId={photo.id} offsets={offsets} />}
     </View>
   );

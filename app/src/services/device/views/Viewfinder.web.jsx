@@ -1,7 +1,7 @@
 // expo-camera's browser view asks for no size, which gives 640 × 480, and has no way to ask for more.
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { fitWithin, PHOTO_EDGE } from '@proof/domain/photo/photoSize';
-import { encodeJpeg, withCanvasOf } from '../canvas.web';
+import { paintJpegs, startPhotoWorker } from '../painter/photoWorker.web';
 
 const ORIGINAL_QUALITY = 0.95;
 const FULL_SENSOR = { facingMode: 'environment', width: { ideal: 4096 }, height: { ideal: 3072 }, resizeMode: 'none' };
@@ -13,9 +13,10 @@ export default function Viewfinder({ ref, area, torch, guide, onReady, onFailed 
   const fail = useEffectEvent(onFailed);
 
   useImperativeHandle(ref, () => ({
-    takePicture() {
-      const size = fitWithin({ width: video.current.videoWidth, height: video.current.videoHeight }, PHOTO_EDGE);
-      return withCanvasOf(video.current, size, (canvas) => encodeJpeg(canvas, ORIGINAL_QUALITY));
+    async takePicture() {
+      const picture = await createImageBitmap(video.current);
+      const outputs = [{ ...fitWithin(picture, PHOTO_EDGE), quality: ORIGINAL_QUALITY }];
+      return (await paintJpegs({ picture, outputs }))[0];
     },
   }));
 
@@ -23,6 +24,7 @@ export default function Viewfinder({ ref, area, torch, guide, onReady, onFailed 
     let open = true;
     let camera;
     async function start() {
+      startPhotoWorker();
       const stream = await navigator.mediaDevices.getUserMedia({ video: FULL_SENSOR });
       [camera] = stream.getVideoTracks();
       if (!open) return camera.stop();
