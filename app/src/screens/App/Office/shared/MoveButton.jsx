@@ -1,46 +1,31 @@
 import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { date, record } from '@proof/domain/schemas/fields';
 import { addDaysToDate } from '@proof/domain/time/localTime';
-import ActionButton from '../../../../components/atoms/ActionButton';
 import DateField from '../../../../components/form/DateField';
 import FormDialog from '../../../../components/form/FormDialog';
 import { useToday } from '../../../../hooks/office/useToday';
 import { useVisitChanges } from '../../../../hooks/office/useVisitChanges';
+import DialogButton from './DialogButton';
 
 const moveSchema = record({ date: date().required() });
 
 /** Moves visits to another day, offering the one after `fromDate`. */
-export default function MoveButton({ ids, fromDate, onDone, ...button }) {
+export default function MoveButton({ ids, fromDate, ...button }) {
   const { t } = useTranslation();
   const { changeMany } = useVisitChanges();
   const today = useToday();
-  const [open, setOpen] = useState(false);
   const count = ids.length;
 
-  function finish() {
-    setOpen(false);
-    onDone?.();
-  }
-
   return (
-    <>
-      <ActionButton
-        kind="secondary"
-        icon={faCalendarDay}
-        label={t('office.change.move.action')}
-        onPress={() => setOpen(true)}
-        {...button}
-      />
-      {open && (
+    <DialogButton icon={faCalendarDay} label={t('office.change.move.action')} {...button}>
+      {(dialog) => (
         <FormDialog
           title={t('office.change.move.question', { count })}
           initialValues={{ date: fromDate < today ? today : addDaysToDate(fromDate, 1) }}
           schema={moveSchema}
           onSubmit={(day) => changeMany({ action: 'move', ids, ...day })}
-          onSaved={finish}
-          onDismiss={() => setOpen(false)}
+          {...dialog}
         >
           <DateField
             name="date"
@@ -49,6 +34,6 @@ export default function MoveButton({ ids, fromDate, onDone, ...button }) {
           />
         </FormDialog>
       )}
-    </>
+    </DialogButton>
   );
 }

@@ -2,7 +2,6 @@ import { faDownload } from '@fortawesome/free-solid-svg-icons/faDownload';
 import { faFilePdf } from '@fortawesome/free-solid-svg-icons/faFilePdf';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../../../components/atoms/ActionButton';
-import Cluster from '../../../../components/atoms/Cluster';
 import LabelledRow from '../../../../components/molecules/LabelledRow';
 import Notice from '../../../../components/molecules/Notice';
 import SectionCard from '../../../../components/molecules/SectionCard';
@@ -33,7 +32,7 @@ export default function ReportSection({ visit, manages }) {
       {photosMissing && <MissingPhotos visit={visit} canSend={manages && waiting} />}
       {manages && <Deliveries visit={visit} />}
       {!waiting && (
-        <Cluster>
+        <>
           {reportUrl && (
             <ActionButton
               icon={faDownload}
@@ -43,7 +42,7 @@ export default function ReportSection({ visit, manages }) {
             />
           )}
           {manages && <ReportFixButtons visit={visit} />}
-        </Cluster>
+        </>
       )}
     </SectionCard>
   );

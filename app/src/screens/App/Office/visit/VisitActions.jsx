@@ -3,6 +3,7 @@ import { faPersonWalking } from '@fortawesome/free-solid-svg-icons/faPersonWalki
 import { faRepeat } from '@fortawesome/free-solid-svg-icons/faRepeat';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { attendanceOf, isOnSite } from '@proof/domain/visit/standing';
 import { canReopen, isOpen } from '@proof/domain/visit/state';
 import ActionButton from '../../../../components/atoms/ActionButton';
@@ -46,5 +47,17 @@ export default function VisitActions({ visit }) {
     canWork && link('work', faPersonWalking, 'VisitRun', visit.id),
     ...(isManager(user) ? managing : []),
   ].filter(Boolean);
-  return actions.length > 0 && <Cluster>{actions}</Cluster>;
+  return (
+    actions.length > 0 && (
+      <Cluster>
+        {actions.map((action) => (
+          <View key={action.key} style={styles.action}>
+            {action}
+          </View>
+        ))}
+      </Cluster>
+    )
+  );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, maxWidth: '100%' } });
