@@ -1,0 +1,127 @@
+// Set SCREENSHOTS=1 to keep a picture of each screen in e2e/screenshots/every.
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { createBusyFirm } from './support/busyFirm.js';
+import { axeFaults, enlargeText, layoutFaults } from './support/inspect.js';
+import { stageForTests } from './support/stage.js';
+import { screenshot } from './support/steps.js';
+
+const stage = stageForTests();
+const SAVE = Boolean(process.env.SCREENSHOTS);
+// Tall, so that the lists draw all of their rows.
+const HEIGHT = 1500;
+
+function screensOf({ site, client, template, team, schedule, people, visits: { done, running, upcoming, held } }) {
+  const everyone = {
+    history: 'history',
+    visit: `visits/${done.id}`,
+    photo: `visits/${done.id}/photos/${done.photos[0].id}`,
+    account: 'account',
+  };
+  const staff = {
+    ...everyone,
+    today: 'today',
+    arrival: `work/${upcoming.id}`,
+    quick: 'quick',
+    quickVisit: `quick/sites/${site.id}`,
+    newSite: 'quick/new-site',
+    outbox: 'outbox',
+  };
+  const manager = {
+    ...staff,
+    dashboard: 'dashboard',
+    attention: 'attention',
+    schedule: 'schedule',
+    repeats: 'schedule?view=repeats',
+    scheduleEditor: `schedule/edit/${schedule.id}`,
+    visitUpcoming: `visits/${upcoming.id}`,
+    visitHeld: `visits/${held.id}`,
+    sites: 'sites',
+    siteEditor: `sites/edit/${site.id}`,
+    crew: 'crew',
+    teams: 'teams',
+  };
+  return {
+    visitor: { signIn: '', verify: 'verify' },
+    client: { ...everyone, portal: 'portal', portalSite: `portal/sites/${site.id}` },
+    crew: {
+      ...staff,
+      photos: `work/${running.id}/photos`,
+      checklist: `work/${running.id}/checklist`,
+      camera: `visits/${running.id}/camera/after`,
+    },
+    manager,
+    owner: {
+      ...manager,
+      siteImport: 'sites/import',
+      member: `crew/${people.crew.id}`,
+      team: `teams/edit/${team.id}`,
+      clients: 'clients',
+      client: `clients/edit/${client.id}`,
+      checklists: 'checklists',
+      checklist: `checklists/edit/${template.id}`,
+      company: 'company',
+    },
+  };
+}
+
+/** Waits until nothing is loading or moving. It counts drawn frames, which a busy machine cannot skip. */
+const settled = (page) =>
+  page.evaluate(async () => {
+    const isLoading = (spinner) => /^(Loading|Cargando)/.test(spinner.ariaLabel) && spinner.checkVisibility();
+    const isPassing = ({ playState, effect }) => playState === 'running' && effect.getTiming().iterations !== Infinity;
+    let [before, stillFrames] = ['', 0];
+    while (stillFrames < 6) {
+      await new Promise(requestAnimationFrame);
+      const busy =
+        document.body.innerText.trim() === '' ||
+        [...document.querySelectorAll('[role=progressbar]')].some(isLoading) ||
+        document.getAnimations().some(isPassing);
+      stillFrames = !busy && document.body.innerHTML === before ? stillFrames + 1 : 0;
+      before = document.body.innerHTML;
+    }
+  });
+
+async function faultsOn(page, path, name) {
+  await page.setViewportSize({ width: 1280, height: HEIGHT });
+  await page.goto(`/app/${path}`);
+  const faults = [];
+  for (const view of [{ width: 1280 }, { width: 360 }, { width: 360, large: true }]) {
+    await page.setViewportSize({ width: view.width, height: HEIGHT });
+    if (view.large) await enlargeText(page);
+    await settled(page);
+    const label = `${name}-${view.large ? 'large' : view.width}`;
+    const found = [...(await layoutFaults(page)), ...(view.large ? [] : await axeFaults(page))];
+    faults.push(...found.map((fault) => `${label}: ${fault}`));
+    if (SAVE) await screenshot(page, `every/${label}`);
+  }
+  const text = await page.locator('body').innerText();
+  const [untranslated] = text.match(/\b(auth|common|errors|field|office|outbox|photos|setup)\.[a-z]\w+|\{\{\w+/) ?? [];
+  if (untranslated) faults.push(`${name}: untranslated ${untranslated}`);
+  if (/could not be loaded|No se pudo cargar/.test(text)) faults.push(`${name}: did not load`);
+  if (!page.url().includes(path)) faults.push(`${name}: led to ${page.url()}`);
+  return faults;
+}
+
+describe('every screen is accessible and fits, at 360 px, at 1280 px and with large text', { concurrency: 2 }, () => {
+  let made;
+  let turn;
+  for (const role of ['owner', 'manager', 'crew', 'client', 'visitor']) {
+    for (const language of ['en', 'es']) {
+      test(`${role}, ${language}`, { timeout: 600_000 }, async (t) => {
+        const firm = await (made ??= createBusyFirm(stage.server));
+        // One person's second code replaces their first, so sign-ins take turns.
+        const opening = Promise.resolve(turn).then(() =>
+          stage.open(t, { as: firm.people[role], language, position: firm.site }),
+        );
+        turn = opening.catch(() => {});
+        const page = await opening;
+        const faults = [];
+        for (const [name, path] of Object.entries(screensOf(firm)[role])) {
+          faults.push(...(await faultsOn(page, path, `${role}-${name}-${language}`)));
+        }
+        assert.deepEqual(faults, []);
+      });
+    }
+  }
+});
