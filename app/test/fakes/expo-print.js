@@ -1,6 +1,6 @@
 // Stands in for expo-print. Pages are really drawn, by the server's PDF engine, so that tests can read them back.
 import { execFile } from 'node:child_process';
-import { mkdtemp } from 'node:fs/promises';
+import { mkdtemp, readFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -11,7 +11,7 @@ let printing = false;
 let nextFault = null;
 
 export const fakePrint = {
-  /** `{html, uri, ...options}` of each PDF made. */
+  /** `{html, uri, bytes, ...options}` of each PDF made. */
   printed: [],
   /** The URIs opened in the system's preview. */
   previewed: [],
@@ -40,7 +40,7 @@ export async function printToFileAsync({ html, ...options }) {
     drawing.child.stdin.end(JSON.stringify({ ...options, html: html.replace(/ src="(?!data:)[^"]*"/g, '') }));
     await drawing;
     const uri = pathToFileURL(file).href;
-    fakePrint.printed.push({ html, uri, ...options });
+    fakePrint.printed.push({ html, uri, bytes: await readFile(file), ...options });
     return { uri };
   } finally {
     printing = false;

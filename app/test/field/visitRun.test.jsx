@@ -1,0 +1,98 @@
+import { Linking } from 'react-native';
+import { fakeLocation } from '../fakes/expo-location';
+import { fakePrint } from '../fakes/expo-print';
+import { control, fill, gone, openApp, press, see, until } from '../support/app';
+import { createFirm } from '../support/company';
+import { network } from '../support/network';
+import { serverForTests } from '../support/server';
+import { checkIn, northOf, shoot, tickAndCheckOut } from './crewSteps';
+
+const server = serverForTests();
+
+async function startShift({ metresAway = 40, planned = true } = {}) {
+  const firm = await createFirm(server);
+  const crew = await firm.hire('Casey Crew');
+  await firm.addSite({ name: 'Depot', address: '4 Oak Lane', lat: firm.site.lat + 0.02 });
+  if (planned) await firm.plan({ crew });
+  fakeLocation.moveTo(northOf(firm.site, metresAway));
+  await openApp(server, crew);
+  await see(planned ? 'North Plaza' : 'No visits today');
+  const stored = (expected) =>
+    until(async () => {
+      const [visit] = (await firm.owner.get('/visits')).items;
+      expect(visit).toMatchObject(expected);
+      return visit;
+    });
+  return { firm, stored };
+}
+
+test('acceptance 2: searching "Oak" in the site picker shows only Depot', async () => {
+  await startShift({ planned: false });
+  await press('Quick Check-In');
+  await see('North Plaza');
+  await fill('Search by name or address', 'Oak');
+  await gone('North Plaza');
+  expect(await see('Depot')).toBeOnTheScreen();
+});
+
+test('acceptance 3: a check-in 40 m away is verified, and location is read only for it', async () => {
+  const { stored } = await startShift();
+  expect(fakeLocation.watchCount()).toBe(0);
+  await checkIn();
+  await see('Verified · 40 m from the site (radius 150 m)');
+  await stored({ state: 'in_progress', flags: [], checkIn: { verified: true, source: 'phone' } });
+  expect(fakeLocation.watchCount()).toBe(0);
+});
+
+test('acceptance 4: a check-in 600 m away demands a reason and is flagged', async () => {
+  const { stored } = await startShift({ metresAway: 600 });
+  await press('North Plaza');
+  await press('Check in');
+  await press('Check in anyway');
+  await see('Give a reason of 5 to 300 characters.');
+  await fill('Reason', 'Parked at the far gate');
+  await press('Check in anyway');
+  await stored({ flags: ['check_in_unverified'], checkIn: { verified: false, reason: 'Parked at the far gate' } });
+});
+
+test('acceptance 5: Check out is disabled, and lists what is missing', async () => {
+  await startShift();
+  await checkIn();
+  await shoot(['Before']);
+  await see('Still needed: an “after” photo, Mop the lobby');
+  expect(control('Check out')).toBeDisabled();
+});
+
+test('acceptance 8: a visit and its PDF are made in airplane mode, and sent on reconnecting', async () => {
+  const { stored } = await startShift();
+  network.airplane(true);
+  await checkIn();
+  await shoot(['Before', 'After', 'After']);
+  await tickAndCheckOut();
+  await see(/7 items pending/);
+  await until(() => expect(fakePrint.printed).toHaveLength(1));
+  await stored({ state: 'scheduled' });
+
+  network.airplane(false);
+  const visit = await stored({ state: 'completed', reportStatus: 'sent' });
+  expect(visit.photos).toHaveLength(3);
+});
+
+test('acceptance 9: "New site here" makes a site and an ad-hoc visit in progress', async () => {
+  const { stored } = await startShift({ planned: false, metresAway: 9000 });
+  await press('Quick Check-In');
+  await press('New site here');
+  await fill('Site name', 'Harbour Kiosk');
+  await press('Check in');
+  await see(/^Checked in at/);
+  await stored({ adHoc: true, state: 'in_progress', flags: ['self_located'], site: { name: 'Harbour Kiosk' } });
+});
+
+test('a denied location blocks the check-in and offers Settings', async () => {
+  await startShift();
+  fakeLocation.permit('denied');
+  await press('North Plaza');
+  await press('Check in');
+  await press('Open Settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+});

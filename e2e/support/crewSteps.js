@@ -1,0 +1,14 @@
+import { press, see } from './steps.js';
+
+/** From Visit run's Photos tab, through the camera, and back. */
+export async function shootBeforeAndAfter(page, { afters = 1 } = {}) {
+  await press(page, 'Take before photos');
+  await press(page, 'Take photo');
+  await see(page, '1 of 60');
+  await press(page, 'After');
+  for (let shot = 1; shot <= afters; shot += 1) {
+    await press(page, 'Take photo');
+    await see(page, `${shot + 1} of 60`);
+  }
+  await press(page, 'Done');
+}
