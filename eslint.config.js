@@ -54,6 +54,11 @@ export default defineConfig([
     },
   },
   { ignores: ['app/src/**', 'domain/src/**'], languageOptions: { globals: globals.node } },
+  // The benchmark installs its peer only when it runs.
+  {
+    files: ['bench/peer/**'],
+    rules: { 'import/no-unresolved': ['error', { ignore: ['^parse-server$', '^@parse/'] }] },
+  },
   { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
   { files: ['**/*.test.{js,jsx}'], rules: { 'max-lines': 'off' } },
   {
