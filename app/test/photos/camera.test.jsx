@@ -78,6 +78,9 @@ test('the shutter never waits for a fix: the stamp says that there is none, or h
 
   fakeLocation.remember({ ...here, ageS: 600 });
   await press('Take during photos');
+  // The remembered position shows nowhere on screen, so it is given time to arrive once the watch has begun.
+  await until(() => expect(fakeLocation.watchCount()).toBe(1));
+  await act(() => new Promise((resolve) => setTimeout(resolve, 500)));
   await shoot(2);
   await press('Done');
   expect((await received(2))[1].fixAgeS).toBeGreaterThanOrEqual(600);
