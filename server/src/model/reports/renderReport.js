@@ -51,7 +51,7 @@ export async function renderReport(deps, { visit, company, report }) {
   const pictures = await picturesOf(deps, { visit, company, report }, MOST_PICTURE_BYTES - weightOf(logos));
   const sources = { logo: logos[0]?.src, photos: Object.fromEntries(pictures.map(({ src }) => [src, src])) };
   return deps.renderer.render({
-    html: reportHtml(report, sources),
+    html: reportHtml(report, { ...sources, verifyUrl: `${deps.config.publicUrl}/app/verify` }),
     footer: reportFooterHtml(report),
     images: [...logos, ...pictures],
     page: report.page,
