@@ -5,4 +5,5 @@ export const MOST_CHECKLIST_ITEMS = 50;
 export const MOST_REPORT_EMAILS = 5;
 export const MOST_PHOTOS = 60;
 export const PHOTO_PHASES = ['before', 'during', 'after'];
+export const REQUIRED_PHASES = ['before', 'after'];
 export const SCHEDULE_HORIZON_DAYS = 60;

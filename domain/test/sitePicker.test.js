@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { indexSites, matching, nearestFirst, withinRadius } from '../src/site/sitePicker.js';
+import { indexSites, searchSites, nearestFirst, withinRadius } from '../src/site/sitePicker.js';
 
 const entries = indexSites([
   { name: 'North Plaza', address: '12 Elm Road', lat: 51.5, lng: 0, radiusM: 150 },
@@ -10,13 +10,13 @@ const entries = indexSites([
 const names = (found) => found.map(({ site }) => site.name);
 
 test('acceptance 2: searching "Oak" finds only the site on Oak Lane', () => {
-  assert.deepEqual(names(matching(entries, 'Oak')), ['Depot']);
+  assert.deepEqual(names(searchSites(entries, 'Oak')), ['Depot']);
 });
 
 test('search ignores case, accents, spare spaces and the order of words', () => {
-  assert.deepEqual(names(matching(entries, '  NUNEZ   cafe ')), ['Café Núñez']);
-  assert.deepEqual(names(matching(entries, 'elm, north')), ['North Plaza']);
-  assert.deepEqual(names(matching(entries, 'elm depot')), []);
+  assert.deepEqual(names(searchSites(entries, '  NUNEZ   cafe ')), ['Café Núñez']);
+  assert.deepEqual(names(searchSites(entries, 'elm, north')), ['North Plaza']);
+  assert.deepEqual(names(searchSites(entries, 'elm depot')), []);
 });
 
 test('sites come nearest first, or by name while there is no position', () => {

@@ -10,7 +10,7 @@ import { freePort } from './freePort.js';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
-export function findPostgres() {
+function findPostgres() {
   const versions = existsSync(DEBIAN_VERSIONS) ? readdirSync(DEBIAN_VERSIONS).sort((a, b) => b - a) : [];
   const initdb = findProgram(
     ['initdb'],

@@ -10,9 +10,6 @@ export function monthBefore(today, monthsBack) {
   return { from: firstOf(month - 1 - monthsBack), to };
 }
 
-export const monthName = (date, language) =>
-  new Intl.DateTimeFormat(language, { month: 'short', year: 'numeric', timeZone: 'UTC' }).format(new Date(date));
-
 export function periodText({ from, to }, language) {
   if (from === to) return formatDate(from, language);
   const sameYear = from.slice(0, 4) === to.slice(0, 4);

@@ -1,5 +1,9 @@
 const EARTH_RADIUS_M = 6_371_000;
-const radians = (degrees) => (degrees * Math.PI) / 180;
+
+export const radians = (degrees) => (degrees * Math.PI) / 180;
+
+/** Along a meridian. */
+export const METRES_PER_DEGREE = EARTH_RADIUS_M * radians(1);
 
 /** Haversine distance in metres between two `{lat, lng}` points. */
 export function distanceM(from, to) {

@@ -1,16 +1,13 @@
 import { MOST_PHOTOS } from '../limits.js';
-
-export const REQUIRED_PHASES = ['before', 'after'];
-
-export const shownPhotos = (visit) => visit.photos.filter((photo) => !photo.hidden);
+import { missingPhases } from '../visit/checkOutGate.js';
+import { visiblePhotos } from '../visit/visitPhotos.js';
 
 function countStillNeeded(checklist, photos) {
-  const phases = REQUIRED_PHASES.filter((phase) => !photos.some((photo) => photo.phase === phase));
   const items = checklist.filter(
     ({ required, needsPhoto, itemId, photoIds }) =>
       required && needsPhoto && !photos.some((photo) => photo.itemId === itemId || photoIds.includes(photo.id)),
   );
-  return phases.length + items.length;
+  return missingPhases(photos).length + items.length;
 }
 
 /**
@@ -18,7 +15,7 @@ function countStillNeeded(checklist, photos) {
  * needs. Such a photo is never refused: colleagues who were offline may have filled the visit between them.
  */
 export function photoRefusal(visit, shot) {
-  const photos = shownPhotos(visit);
+  const photos = visiblePhotos(visit);
   const needed = countStillNeeded(visit.checklist, photos);
   if (countStillNeeded(visit.checklist, [...photos, shot]) < needed) return null;
   if (photos.length >= MOST_PHOTOS) return 'photo_limit';

@@ -1,20 +1,24 @@
+import { getDate } from 'date-fns/getDate';
+import { getDay } from 'date-fns/getDay';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { isSameDay } from 'date-fns/isSameDay';
+import { parseISO } from 'date-fns/parseISO';
 import { SCHEDULE_HORIZON_DAYS } from '../limits.js';
 import { addDaysToDate, localDate } from '../time/localTime.js';
 import { offsetsAround } from '../time/zones.js';
 
-const dayOfMonth = (date) => Number(date.slice(8));
-const isLastOfMonth = (date) => dayOfMonth(addDaysToDate(date, 1)) === 1;
-
 const FALLS_ON = {
-  none: (schedule, date) => date === schedule.startDate,
+  none: ({ startDate }, day) => isSameDay(day, parseISO(startDate)),
   daily: () => true,
-  weekly: (schedule, date) => schedule.weekdays.includes(new Date(date).getUTCDay()),
-  monthly: ({ startDate }, date) =>
-    dayOfMonth(date) === dayOfMonth(startDate) || (dayOfMonth(date) < dayOfMonth(startDate) && isLastOfMonth(date)),
+  weekly: ({ weekdays }, day) => weekdays.includes(getDay(day)),
+  // In a month too short for the first visit's date, it falls on the last day.
+  monthly: ({ startDate }, day) => getDate(day) === Math.min(getDate(parseISO(startDate)), getDaysInMonth(day)),
 };
 
 export const fallsOn = (schedule, date) =>
-  date >= schedule.startDate && date <= (schedule.endDate ?? date) && FALLS_ON[schedule.repeat](schedule, date);
+  date >= schedule.startDate &&
+  date <= (schedule.endDate ?? date) &&
+  FALLS_ON[schedule.repeat](schedule, parseISO(date));
 
 /** The days that have visits: today and the next 59, by the site's calendar. */
 export function horizon(now, timeZone) {

@@ -11,4 +11,3 @@ export const signInStart = record({ email: email().required(), language: choice(
 export const signInVerify = record({ email: email().required(), code: code.required() });
 export const companyChoice = record({ companyId: id().required() });
 export const ownProfile = record({ name: text(LONGEST.name).required() });
-export const acceptInvite = ownProfile;

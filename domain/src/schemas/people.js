@@ -1,7 +1,7 @@
 import { choice, email, flag, id, idList, pageFields, record, text, textFlag } from './fields.js';
 import { LONGEST, MOST } from './lengths.js';
 
-export const ROLES = ['owner', 'manager', 'crew', 'client'];
+const ROLES = ['owner', 'manager', 'crew', 'client'];
 
 const standing = {
   clientId: id().nullable(),

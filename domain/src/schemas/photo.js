@@ -1,7 +1,7 @@
 import { PHOTO_PHASES, REASON_LENGTH } from '../limits.js';
 import { choice, decimal, flag, id, instant, latitude, longitude, record, sha256, text, textFlag } from './fields.js';
 
-export const CAPTION_LENGTH = 300;
+const CAPTION_LENGTH = 300;
 const FAR_TOO_MUCH = 1e10;
 
 const caption = () => text(CAPTION_LENGTH).nullable();

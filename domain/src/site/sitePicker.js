@@ -1,5 +1,5 @@
 import { distanceM } from '../geo/distance.js';
-import { fold, searchWords } from '../text/fold.js';
+import { fold, rowsMatching } from '../text/fold.js';
 
 // Three steps, from the costly and rare to the cheap and frequent: a keystroke repeats only the last.
 
@@ -18,10 +18,7 @@ export function nearestFirst(entries, position) {
 }
 
 /** The entries whose name or address holds every word of the query. */
-export function matching(entries, query) {
-  const words = searchWords(query);
-  return words.length === 0 ? entries : entries.filter(({ text }) => words.every((word) => text.includes(word)));
-}
+export const searchSites = (entries, query) => rowsMatching(entries, query, ({ text }) => text);
 
 /** The entries whose radius takes in the position that they were sorted by. */
 export const withinRadius = (entries) => entries.filter((entry) => entry.distanceM <= entry.site.radiusM);

@@ -2,7 +2,7 @@ import { stampText } from './stampText.js';
 import { wrapText } from './wrapText.js';
 
 // White on this much black keeps a contrast of 7 even over snow, and the scene still shows through.
-export const BAND_OPACITY = 0.66;
+const BAND_OPACITY = 0.66;
 const TEXT_SIZES_PER_SHORT_EDGE = 36;
 const HEADING_SCALE = 1.2;
 const LINE_SPACING = 1.36;

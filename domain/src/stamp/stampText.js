@@ -23,7 +23,7 @@ const WORDS = {
   },
 };
 
-export const formatAge = (seconds) => (seconds < 120 ? `${Math.round(seconds)} s` : formatDuration(seconds / 60));
+const formatAge = (seconds) => (seconds < 120 ? `${Math.round(seconds)} s` : formatDuration(seconds / 60));
 
 /** `2027-01-06 14:05:09 UTC-06:00` */
 export const formatMoment = (instant, offsets) =>

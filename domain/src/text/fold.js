@@ -16,3 +16,11 @@ export const searchWords = (query) =>
   fold(query)
     .split(/[ ,]/)
     .filter((word) => word !== '');
+
+/** The rows whose folded text, from `foldedTextOf(row, index)`, holds every word of the query. */
+export function rowsMatching(rows, query, foldedTextOf) {
+  const words = searchWords(query);
+  return words.length === 0
+    ? rows
+    : rows.filter((row, index) => words.every((word) => foldedTextOf(row, index).includes(word)));
+}

@@ -7,12 +7,15 @@ export const DAY = 24 * HOUR;
 
 export const millis = (instant) => new Date(instant).getTime();
 
+/** The ISO instant that comes `ms` after this one. */
+export const instantAfter = (instant, ms) => new Date(millis(instant) + ms).toISOString();
+
 export function offsetAt(offsets, instant) {
   const time = millis(instant);
   return (offsets.findLast(({ from }) => millis(from) <= time) ?? offsets[0]).minutes;
 }
 
-const wallClock = (instant, offsets) => new Date(millis(instant) + offsetAt(offsets, instant) * MINUTE).toISOString();
+const wallClock = (instant, offsets) => instantAfter(instant, offsetAt(offsets, instant) * MINUTE);
 
 /** `2027-01-06` */
 export const localDate = (instant, offsets) => wallClock(instant, offsets).slice(0, 10);
@@ -28,9 +31,11 @@ export function offsetLabel(instant, offsets) {
   return `UTC${minutes < 0 ? '-' : '+'}${hoursAndMinutes}`;
 }
 
-export const addDaysToDate = (date, days) => new Date(millis(date) + days * DAY).toISOString().slice(0, 10);
+export const addDaysToDate = (date, days) => instantAfter(date, days * DAY).slice(0, 10);
 
 const DATE_STYLES = {
+  dayName: { weekday: 'short' },
+  month: { month: 'short', year: 'numeric' },
   short: { day: 'numeric', month: 'short' },
   weekday: { weekday: 'short', day: 'numeric', month: 'short' },
   medium: { day: 'numeric', month: 'short', year: 'numeric' },

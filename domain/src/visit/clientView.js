@@ -27,7 +27,7 @@ const fixesOf = ({ checkIn, checkOut }) => ({
   checkOut: pick(checkOut, FIX_FIELDS),
 });
 
-export const clientPhoto = (photo) => pick(photo, PHOTO_FIELDS);
+const clientPhoto = (photo) => pick(photo, PHOTO_FIELDS);
 
 export const isClientFlag = (flag) => FLAGS.includes(flag);
 

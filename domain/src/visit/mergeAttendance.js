@@ -6,7 +6,7 @@ import { asKnown } from './mergeTick.js';
 import { WorkRefusal } from './refusal.js';
 import { acceptsWorkAt, attendanceOf, departureOf } from './standing.js';
 import { isValidReason, judgeFix } from './verdict.js';
-import { isHiddenPhoto } from './visitPhotos.js';
+import { isHiddenPhoto, listedAtCheckOuts } from './visitPhotos.js';
 
 const sameInstant = (first, second) => Boolean(first) && millis(first.at) === millis(second.at);
 
@@ -88,7 +88,7 @@ function assertComplete(visit, sent, context) {
   const checklist = visit.checklist
     .filter((item) => !changedUnseen(item, sent, context))
     .map((item) => asKnown(item, context));
-  const listed = [...sent.photos, ...visit.attendance.flatMap((entry) => entry.photos ?? [])];
+  const listed = [...sent.photos, ...listedAtCheckOuts(visit)];
   const onTheirWay = listed.filter(({ id }) => {
     const received = visit.photos.find((photo) => photo.id === id);
     return !received || (isHiddenPhoto(visit, id) && context.seen?.visitVersion < visit.version);

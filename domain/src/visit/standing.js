@@ -23,10 +23,14 @@ export const visitInProgress = (visits, userId) =>
     (visit) => visit.state === 'in_progress' && visit.crewIds.includes(userId) && isOnSite(attendanceOf(visit, userId)),
   );
 
-/** Work counts until that person left, or, for someone who never checked in, until the visit was completed. */
-export function acceptsWorkAt(visit, userId, at) {
+/** What ended a person's work: their own departure, or for someone who never checked in, the visit's completion. */
+export function endOfWork(visit, userId) {
   const attendance = attendanceOf(visit, userId);
-  const end = attendance ? departureOf(attendance) : visit.checkOut;
+  return attendance ? departureOf(attendance) : visit.checkOut;
+}
+
+export function acceptsWorkAt(visit, userId, at) {
+  const end = endOfWork(visit, userId);
   // After a clock has gone back, its times no longer say what came first.
-  return !end || Boolean(attendance?.clockRanBackwards) || millis(at) <= millis(end.at);
+  return !end || Boolean(attendanceOf(visit, userId)?.clockRanBackwards) || millis(at) <= millis(end.at);
 }

@@ -15,6 +15,8 @@ export const isOpen = (visit) => visit.state === 'scheduled' || visit.state === 
 /** The instant that a visit is listed under. */
 export const visitTime = (visit) => visit.scheduledAt ?? visit.checkIn?.at ?? visit.createdAt;
 
+export const earliestFirst = (first, second) => millis(visitTime(first)) - millis(visitTime(second));
+
 /** Null until the visit is complete, and when a wrong clock put the check-out first. */
 export function minutesOnSite({ checkIn, checkOut }) {
   if (!checkIn || !checkOut) return null;

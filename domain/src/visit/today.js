@@ -1,6 +1,6 @@
 import { HOUR, addDaysToDate, localDate, millis } from '../time/localTime.js';
 import { standingOn } from './standing.js';
-import { stateAt, visitTime } from './state.js';
+import { earliestFirst, stateAt, visitTime } from './state.js';
 
 const LOOK_AHEAD = 12 * HOUR;
 
@@ -18,4 +18,4 @@ export const todaysVisits = (visits, { now, userId }) =>
   visits
     .filter((visit) => visit.crewIds.includes(userId) && belongsToToday(visit, { now, userId }))
     .map((visit) => ({ ...visit, state: stateAt(visit, now) }))
-    .sort((first, second) => millis(visitTime(first)) - millis(visitTime(second)));
+    .sort(earliestFirst);

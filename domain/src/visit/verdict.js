@@ -1,9 +1,11 @@
 import { distanceM, hasPosition } from '../geo/distance.js';
 import { REASON_LENGTH, WORST_VERIFIED_ACCURACY_M } from '../limits.js';
 
+export const isPrecise = (fix) => Number.isFinite(fix?.accuracyM) && fix.accuracyM <= WORST_VERIFIED_ACCURACY_M;
+
 function doubtAbout(fix, distance, radiusM) {
   if (fix.mocked) return 'mocked';
-  if (!Number.isFinite(fix.accuracyM) || fix.accuracyM > WORST_VERIFIED_ACCURACY_M) return 'inaccurate';
+  if (!isPrecise(fix)) return 'inaccurate';
   return distance > radiusM ? 'too_far' : null;
 }
 

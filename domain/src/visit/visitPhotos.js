@@ -1,7 +1,7 @@
 import { flagIf } from './flags.js';
 
 const unique = (values) => [...new Set(values)];
-const listedAtCheckOuts = (visit) => visit.attendance.flatMap((attendance) => attendance.photos ?? []);
+export const listedAtCheckOuts = (visit) => visit.attendance.flatMap((attendance) => attendance.photos ?? []);
 
 export const visiblePhotos = (visit) => visit.photos.filter((photo) => !photo.hidden);
 

@@ -1,4 +1,4 @@
-import { HOUR } from '@proof/domain/time/localTime';
+import { HOUR, instantAfter } from '@proof/domain/time/localTime';
 import { TOKEN_LIFE } from '../access/tokens.js';
 
 function forgetExpired({ db, clock }) {
@@ -6,10 +6,7 @@ function forgetExpired({ db, clock }) {
   return db.write(async (trx) => {
     await trx.deleteFrom('signInCodes').where('expiresAt', '<', now.toISOString()).execute();
     await trx.deleteFrom('quotas').where('resetsAt', '<', now.toISOString()).execute();
-    await trx
-      .deleteFrom('sessions')
-      .where('lastUsedAt', '<', new Date(now - TOKEN_LIFE).toISOString())
-      .execute();
+    await trx.deleteFrom('sessions').where('lastUsedAt', '<', instantAfter(now, -TOKEN_LIFE)).execute();
   });
 }
 

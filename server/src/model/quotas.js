@@ -1,5 +1,5 @@
 // Counters kept in the database, so that every server process shares them.
-import { DAY, millis, MINUTE } from '@proof/domain/time/localTime';
+import { DAY, MINUTE, instantAfter, millis } from '@proof/domain/time/localTime';
 import { sql } from 'kysely';
 import { refusal } from '../errors.js';
 
@@ -18,7 +18,7 @@ async function spend(trx, name, amount, { most, per }, now) {
   const hasReset = sql`quotas."resetsAt" <= ${now.toISOString()}`;
   const spent = await trx
     .insertInto('quotas')
-    .values({ name, spent: amount, resetsAt: new Date(millis(now) + per).toISOString() })
+    .values({ name, spent: amount, resetsAt: instantAfter(now, per) })
     .onConflict((conflict) =>
       conflict
         .column('name')

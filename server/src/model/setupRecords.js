@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { fold } from '@proof/domain/text/fold';
 import { readPage } from '../db/paging.js';
-import { matching } from '../db/search.js';
+import { whereWordsOccur } from '../db/search.js';
 
 /** A transaction that changes a company's setup. Raising `setupSeq` drops every cached standing in the company. */
 export const writeSetup = ({ db }, companyId, work) =>
@@ -33,4 +33,4 @@ export async function updateRow(trx, table, row, changes) {
 }
 
 export const readPageByName = (select, query) =>
-  readPage(matching(select.selectAll(), 'sortName', query.q), query, { by: ['sortName', 'id'] });
+  readPage(whereWordsOccur(select.selectAll(), 'sortName', query.q), query, { by: ['sortName', 'id'] });

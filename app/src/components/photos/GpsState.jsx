@@ -1,14 +1,14 @@
 import { faLocationCrosshairs } from '@fortawesome/free-solid-svg-icons/faLocationCrosshairs';
 import { useTranslation } from 'react-i18next';
 import { formatDistance } from '@proof/domain/geo/distance';
-import { WORST_VERIFIED_ACCURACY_M } from '@proof/domain/limits';
+import { isPrecise } from '@proof/domain/visit/verdict';
 import { tones } from '../../core/theme';
 import Tag from '../atoms/Tag';
 
 function describe({ status, fix, latest }) {
   if (fix?.mocked) return ['mocked', tones.danger];
   if (fix?.accuracyM === null) return ['found', tones.warning];
-  if (fix) return ['within', fix.accuracyM <= WORST_VERIFIED_ACCURACY_M ? tones.success : tones.warning];
+  if (fix) return ['within', isPrecise(fix) ? tones.success : tones.warning];
   if (status === 'asking' || status === 'searching') return ['searching', tones.neutral];
   return latest ? ['lost', tones.warning] : ['none', tones.danger];
 }

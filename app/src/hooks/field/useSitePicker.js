@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { distanceM } from '@proof/domain/geo/distance';
-import { indexSites, matching, nearestFirst, withinRadius } from '@proof/domain/site/sitePicker';
+import { indexSites, searchSites, nearestFirst, withinRadius } from '@proof/domain/site/sitePicker';
 import { useFieldSites } from '../useFieldSites';
 
 const DRIFT_M = 25;
@@ -18,7 +18,7 @@ export function useSitePicker(fix, search = '') {
   const position = useSteadyPosition(fix);
   const indexed = useMemo(() => indexSites(query.data ?? []), [query.data]);
   const sorted = useMemo(() => nearestFirst(indexed, position), [indexed, position]);
-  const found = useMemo(() => matching(sorted, search), [sorted, search]);
+  const found = useMemo(() => searchSites(sorted, search), [sorted, search]);
   const here = useMemo(() => withinRadius(sorted), [sorted]);
   return { ...query, found, here };
 }

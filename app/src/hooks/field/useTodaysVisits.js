@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
-import { stateAt, visitTime } from '@proof/domain/visit/state';
+import { earliestFirst, stateAt } from '@proof/domain/visit/state';
 import { standingOn, visitInProgress } from '@proof/domain/visit/standing';
 import { todaysVisits } from '@proof/domain/visit/today';
-import { millis } from '@proof/domain/time/localTime';
 import { useFieldVisits } from '../useFieldVisits';
 import { useSession } from '../useSession';
 import { useNow } from './useNow';
@@ -16,7 +15,7 @@ function sortOut(visits, { now, userId }) {
     upcoming: visits
       .filter((visit) => !todaysIds.has(visit.id) && visit.crewIds.includes(userId))
       .filter((visit) => stateAt(visit, now) === 'scheduled')
-      .sort((first, second) => millis(visitTime(first)) - millis(visitTime(second))),
+      .sort(earliestFirst),
     underWay: visitInProgress(visits, userId),
   };
 }

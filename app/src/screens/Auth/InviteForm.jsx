@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { faEnvelopeOpenText } from '@fortawesome/free-solid-svg-icons/faEnvelopeOpenText';
-import { acceptInvite as schema } from '@proof/domain/schemas/accounts';
+import { ownProfile } from '@proof/domain/schemas/accounts';
 import Caption from '../../components/atoms/Caption';
 import InlineForm from '../../components/form/InlineForm';
 import TextField from '../../components/form/TextField';
@@ -16,7 +16,7 @@ export default function InviteForm({ invite: { id, role, companyName }, mayLeave
       <Caption>{t(`auth.join.as.${role}`)}</Caption>
       <InlineForm
         initialValues={{ name: user?.name ?? '' }}
-        schema={schema}
+        schema={ownProfile}
         onSubmit={async ({ name }) => (await mayLeave(label)) && acceptInvite(id, name)}
         submitLabel={label}
       >

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { millis, MINUTE } from '@proof/domain/time/localTime';
+import { MINUTE, instantAfter } from '@proof/domain/time/localTime';
 import { hashOfSecret, newToken } from '../../access/tokens.js';
 import { invalid, refusal } from '../../errors.js';
 import { refusalsOf } from '../../external/mail/failures.js';
@@ -26,7 +26,7 @@ async function mailCode({ mailer, log }, email, message) {
 
 function storeCode(trx, email, code, now) {
   const salt = newToken();
-  const expiresAt = new Date(millis(now) + CODE_LIFE).toISOString();
+  const expiresAt = instantAfter(now, CODE_LIFE);
   const stored = { salt, codeHash: hashOfSecret(salt + code), tries: 0, expiresAt };
   return trx
     .insertInto('signInCodes')

@@ -1,4 +1,4 @@
-import { millis, MINUTE } from '@proof/domain/time/localTime';
+import { MINUTE, instantAfter } from '@proof/domain/time/localTime';
 import { loadCompany } from '../../access/standing.js';
 import { refusalsOf } from '../../external/mail/failures.js';
 import { inviteEmail } from '../emails/accountEmails.js';
@@ -10,7 +10,7 @@ const claim = ({ db, clock }, { id, mailDueAt }) =>
   db.write((trx) =>
     trx
       .updateTable('invites')
-      .set({ mailDueAt: new Date(millis(clock.now()) + RETRY_AFTER).toISOString() })
+      .set({ mailDueAt: instantAfter(clock.now(), RETRY_AFTER) })
       .where((eb) => eb.and({ id, mailDueAt }))
       .returningAll()
       .executeTakeFirst(),

@@ -1,4 +1,4 @@
-import { attendanceOf, departureOf } from '@proof/domain/visit/standing';
+import { endOfWork } from '@proof/domain/visit/standing';
 import { withPhoto } from '@proof/domain/visit/visitPhotos';
 import { managesVisit } from '../../access/visits.js';
 import { invalid, refusal } from '../../errors.js';
@@ -13,13 +13,8 @@ const differences = (photo, { caption = photo.caption, hidden = photo.hidden, re
   ...(hidden === photo.hidden ? [] : [{ action: hidden ? 'hide' : 'show', reason }]),
 ];
 
-function hasLeft(visit, userId) {
-  const attendance = attendanceOf(visit, userId);
-  return Boolean(attendance ? departureOf(attendance) : visit.checkOut);
-}
-
 async function requireRight(trx, { actor, visit, photo, changes, manages }) {
-  const isOwnOpenShot = photo.takenBy === actor.userId && !hasLeft(visit, actor.userId);
+  const isOwnOpenShot = photo.takenBy === actor.userId && !endOfWork(visit, actor.userId);
   const change = (action) => changes.find((each) => each.action === action);
   if (manages) {
     if (change('hide') && !change('hide').reason && !isOwnOpenShot) throw invalid({ reason: { code: 'required' } });

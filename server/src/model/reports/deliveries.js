@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readPage } from '../../db/paging.js';
 import { managedVisit } from '../visits/findVisit.js';
 
-export const roundDeliveries = (db, { visitId, roundId }) =>
+const roundDeliveries = (db, { visitId, roundId }) =>
   db
     .selectFrom('deliveries')
     .selectAll()

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { instantAfter } from '@proof/domain/time/localTime';
 
 // Short, so that another process soon takes over from one that died. A live one keeps renewing it.
 const LEASE_MS = 20_000;
 const RENEW_EVERY_MS = 5_000;
 
-const leaseEnd = (clock) => new Date(clock.now().getTime() + LEASE_MS).toISOString();
+const leaseEnd = (clock) => instantAfter(clock.now(), LEASE_MS);
 
 const nextDue = (db, now) =>
   db

@@ -1,4 +1,4 @@
-import { MINUTE, millis } from '@proof/domain/time/localTime';
+import { MINUTE, instantAfter, millis } from '@proof/domain/time/localTime';
 import { awaitedPhotoIds } from '@proof/domain/visit/visitPhotos';
 import { heldPhotoIds } from '../photos/photoRows.js';
 
@@ -19,5 +19,5 @@ export async function readyAt(db, visit, { awaitsDevice }, now) {
   if (await waitsForPhotos(db, visit)) return null;
   if (!awaitsDevice) return now.toISOString();
   const lastArrival = Math.max(...[visit.checkOut, ...visit.photos].map(({ receivedAt }) => millis(receivedAt)));
-  return new Date(lastArrival + WAIT_FOR_DEVICE).toISOString();
+  return instantAfter(lastArrival, WAIT_FOR_DEVICE);
 }

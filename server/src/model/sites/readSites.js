@@ -6,7 +6,7 @@ import { knowsTeam, sitesOfTeams, visibleSites } from '../../access/setup.js';
 import { loadAssignedSiteIds, siteView } from '../../access/siteView.js';
 import { inBatches } from '../../db/batches.js';
 import { readPage } from '../../db/paging.js';
-import { matching } from '../../db/search.js';
+import { whereWordsOccur } from '../../db/search.js';
 import { offsetsOf } from '../companies/offsets.js';
 import { loadLinks, TEAMS_OF_SITE } from '../teams/links.js';
 import { unitVector } from './siteRow.js';
@@ -48,7 +48,7 @@ export const readSite = async (deps, actor, id) =>
   presentSite(deps, deps.db.read, actor, await findIn(visibleSites(deps.db.read, actor), id));
 
 function filteredSites(db, actor, { q, clientId, teamId }) {
-  let sites = matching(visibleSites(db, actor).selectAll(), 'searchText', q);
+  let sites = whereWordsOccur(visibleSites(db, actor).selectAll(), 'searchText', q);
   // Crew are not told whose site is whose, so this filter must not tell them either.
   if (clientId) sites = sites.where('clientId', '=', actor.role === 'crew' ? '' : clientId);
   if (teamId) sites = sites.where('id', 'in', sitesOfTeams(db, knowsTeam(actor, teamId) ? [teamId] : []));

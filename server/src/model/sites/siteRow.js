@@ -1,7 +1,6 @@
+import { radians } from '@proof/domain/geo/distance';
 import { fold } from '@proof/domain/text/fold';
 import { newRecord, sortNameOf } from '../setupRecords.js';
-
-const radians = (degrees) => (degrees * Math.PI) / 180;
 
 /** A position on the unit sphere. Straight lines between these sort as haversine distances do, and need no SQL maths. */
 export const unitVector = ({ lat, lng }) => ({

@@ -1,5 +1,5 @@
 // What is copied out of a visit's document, so that SQL can find it.
-import { millis } from '@proof/domain/time/localTime';
+import { instantAfter } from '@proof/domain/time/localTime';
 import { MISSED_AFTER, canReopen, minutesOnSite, visitTime } from '@proof/domain/visit/state';
 import { OWNED_MARKS, markShelfOf } from '../../db/visitShelves.js';
 
@@ -37,10 +37,7 @@ export const rowOf = (visit, seq) => ({
   factsSeq: visit.internal.factsSeq,
   quickBy: visit.internal.quickBy ?? null,
   occurrence: visit.internal.occurrence ? `${visit.scheduleId} ${visit.internal.occurrence}` : null,
-  missedAfter:
-    visit.state === 'scheduled' && visit.scheduledAt
-      ? new Date(millis(visit.scheduledAt) + MISSED_AFTER).toISOString()
-      : null,
+  missedAfter: visit.state === 'scheduled' && visit.scheduledAt ? instantAfter(visit.scheduledAt, MISSED_AFTER) : null,
   minutesOnSite: minutesOnSite(visit),
 });
 

@@ -5,7 +5,7 @@ const sortedKeys = (_, value) =>
   value?.constructor === Object ? Object.fromEntries(Object.entries(value).sort()) : value;
 
 /** The same for every repeat of an action. A photo goes by its id. */
-export const digestOf = (userId, { kind, work }) =>
+const digestOf = (userId, { kind, work }) =>
   createHash('sha256')
     .update(JSON.stringify([userId, kind, kind === 'photo' ? work.id : work], sortedKeys))
     .digest('hex')

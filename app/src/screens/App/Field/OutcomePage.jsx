@@ -6,8 +6,8 @@ import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
 import { faFlag } from '@fortawesome/free-solid-svg-icons/faFlag';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { MINUTE, formatDuration, localTime, millis } from '@proof/domain/time/localTime';
-import { stateAt } from '@proof/domain/visit/state';
+import { formatDuration, localTime } from '@proof/domain/time/localTime';
+import { minutesOnSite, stateAt } from '@proof/domain/visit/state';
 import ActionButton from '../../../components/atoms/ActionButton';
 import LabelledRow from '../../../components/molecules/LabelledRow';
 import Notice from '../../../components/molecules/Notice';
@@ -57,10 +57,7 @@ export default function OutcomePage({ visit, standing, attendance, now }) {
           <LabelledRow label={t('field.outcome.checkIn')} value={fixText(checkIn)} />
           {checkOut && <LabelledRow label={t('field.outcome.checkOut')} value={fixText(checkOut)} />}
           {checkOut && (
-            <LabelledRow
-              label={t('field.outcome.onSite')}
-              value={formatDuration((millis(checkOut.at) - millis(checkIn.at)) / MINUTE)}
-            />
+            <LabelledRow label={t('field.outcome.onSite')} value={formatDuration(minutesOnSite(attendance) ?? 0)} />
           )}
         </SectionCard>
       )}

@@ -2,9 +2,10 @@ import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTrian
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MOST_PHOTOS, PHOTO_PHASES } from '@proof/domain/limits';
+import { MOST_PHOTOS, PHOTO_PHASES, REQUIRED_PHASES } from '@proof/domain/limits';
 import { photosOfPhase } from '@proof/domain/photo/arrangePhotos';
-import { photoRefusal, REQUIRED_PHASES } from '@proof/domain/photo/photoRoom';
+import { photoRefusal } from '@proof/domain/photo/photoRoom';
+import { missingPhases } from '@proof/domain/visit/checkOutGate';
 import Caption from '../../../components/atoms/Caption';
 import Notice from '../../../components/molecules/Notice';
 import Page from '../../../components/molecules/Page';
@@ -34,7 +35,7 @@ export default function PhotosTab({ visitId }) {
     countOf(phase) > 0
       ? t('photos.count', { count: countOf(phase) })
       : t(REQUIRED_PHASES.includes(phase) ? 'photos.needed' : 'photos.optional');
-  const next = REQUIRED_PHASES.find((phase) => countOf(phase) === 0);
+  const [next] = missingPhases(visit.photos);
   const denied = permission.status === 'denied';
   const warning = photoRefusal(visit, { phase: 'during' }) ?? (lowStorage && 'low_storage');
 

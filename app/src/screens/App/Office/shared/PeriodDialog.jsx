@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { date, record } from '@proof/domain/schemas/fields';
+import { formatDate } from '@proof/domain/time/localTime';
 import ChoiceChip from '../../../../components/atoms/ChoiceChip';
 import Cluster from '../../../../components/atoms/Cluster';
 import DateField from '../../../../components/form/DateField';
 import FormDialog from '../../../../components/form/FormDialog';
-import { lastDays, monthBefore, monthName } from '../../../../helpers/periods';
+import { lastDays, monthBefore } from '../../../../helpers/periods';
 import { useToday } from '../../../../hooks/office/useToday';
 
 const MONTHS_BACK = [0, 1, 2, 3, 4, 5];
@@ -21,7 +22,7 @@ export default function PeriodDialog({ period, optional, onChoose, onDismiss }) 
     ...(optional ? [{ label: t('office.period.any') }] : []),
     { label: t('office.period.today'), ...lastDays(today, 1) },
     ...[7, 30].map((days) => ({ label: t('office.period.lastDays', { days }), ...lastDays(today, days) })),
-    ...months.map((month) => ({ label: monthName(month.from, i18n.language), ...month })),
+    ...months.map((month) => ({ label: formatDate(month.from, i18n.language, 'month'), ...month })),
   ];
   return (
     <FormDialog

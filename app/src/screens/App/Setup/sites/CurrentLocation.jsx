@@ -1,13 +1,11 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
-import { WORST_VERIFIED_ACCURACY_M } from '@proof/domain/limits';
+import { isPrecise } from '@proof/domain/visit/verdict';
 import ActionButton from '../../../../components/atoms/ActionButton';
 import Notice from '../../../../components/molecules/Notice';
 import { tones } from '../../../../core/theme';
 import { useLiveFix } from '../../../../hooks/capture/useLiveFix';
-
-const isPrecise = (fix) => typeof fix?.accuracyM === 'number' && fix.accuracyM <= WORST_VERIFIED_ACCURACY_M;
 
 /** Hands over each position until one is precise, and then stops, so that walking off does not move the site. */
 export default function CurrentLocation({ onFix }) {
