@@ -14,12 +14,15 @@ const NAVIGATION_THEME = {
   colors: { ...DefaultTheme.colors, primary: palette.navy, background: palette.page, border: palette.line },
 };
 
-export default function AppNavigator() {
+export default function AppNavigator({ phoneLinks }) {
   const { t } = useTranslation();
   const { status, user, company, startsOver, landing } = useSession();
   const signedIn = status === 'signed_in';
   const plan = useMemo(() => screenPlan({ status, user }), [status, user]);
-  const linking = useMemo(() => linkingFor(plan, { signedIn }), [plan, signedIn]);
+  const linking = useMemo(
+    () => ({ ...linkingFor(plan, { signedIn }), ...phoneLinks({ signedIn }) }),
+    [plan, signedIn, phoneLinks],
+  );
 
   const brandColor = signedIn && user.role === 'client' && company.brandColor;
   const look = useMemo(() => (brandColor ? brandedTheme(brandColor) : theme), [brandColor]);
