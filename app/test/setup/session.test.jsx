@@ -1,14 +1,18 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { fakeKeychain } from '../fakes/expo-secure-store';
 import { fakeLocation } from '../fakes/expo-location';
 import { fill, goTo, gone, openApp, press, reopenApp, see, signIn, until } from '../support/app';
 import { createFirm } from '../support/company';
 import { network } from '../support/network';
 import { serverForTests } from '../support/server';
+import { wire } from '../support/wire';
 
 const server = serverForTests();
 const storedToken = () => JSON.parse(fakeKeychain.contents()[0]).token;
 const stateOf = async ({ owner }, { id }) => (await owner.get(`/visits/${id}`)).state;
+
+afterEach(() => Linking.getInitialURL.mockResolvedValue(null));
 
 /** A crew member who has checked in with no signal, so that the check-in waits on the phone. */
 async function checkedInOffline() {
@@ -141,3 +145,34 @@ test('a person deletes their own account', async () => {
   await see('Send code');
   expect((await firm.owner.get('/users')).items.map(({ name }) => name)).toEqual(['Olivia Owner']);
 });
+
+test('someone who has joined no company deletes their account', async () => {
+  const email = 'passing.by@example.com';
+  await openApp(server, { email });
+  await press('Delete my account');
+  await fill('Email', email);
+  await press('Delete for good');
+  await see('Your account has been deleted');
+  await see('Send code');
+  expect(wire.requests).toContainEqual({ method: 'DELETE', path: '/me' });
+});
+
+test.each(['launches the app', 'reaches the open app'])(
+  'a link that %s while signed out opens after sign-in, and only once',
+  async (arrival) => {
+    const firm = await createFirm(server);
+    const url = `proofservice://app/visits/${(await firm.plan()).id}`;
+    if (arrival === 'launches the app') Linking.getInitialURL.mockResolvedValue(url);
+    await openApp(server);
+    await see('Send code');
+    if (arrival === 'reaches the open app') act(() => Linking.addEventListener.mock.lastCall[1]({ url }));
+    await signIn(server, firm.owner.email);
+    await see('Do this visit');
+
+    await press('Back');
+    await goTo('Sign out');
+    await signIn(server, firm.owner.email);
+    await see('Average on site');
+    expect(screen.queryByText('Do this visit')).toBeNull();
+  },
+);

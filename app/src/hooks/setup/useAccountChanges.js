@@ -5,18 +5,22 @@ import { useSession } from '../useSession';
 import { useToast } from '../useToast';
 import { useWorkspace } from '../useWorkspace';
 
-export function useAccountChanges() {
+export function useRename() {
   const { t } = useTranslation();
-  const { refresh, signOut } = useSession();
-  const workspace = useWorkspace();
+  const { refresh } = useSession();
   const { save } = useSave();
+  return ({ name }) => save(() => accountsApi.rename(name).then(refresh), t('common.saved'));
+}
+
+export function useDeleteAccount() {
+  const { t } = useTranslation();
+  const { signOut } = useSession();
+  // Someone who has joined no company has none.
+  const workspace = useWorkspace();
   const { showDone } = useToast();
-  return {
-    rename: ({ name }) => save(() => accountsApi.rename(name).then(refresh), t('common.saved')),
-    async deleteAccount() {
-      await accountsApi.remove();
-      await Promise.all([signOut(), workspace.leave()]);
-      showDone(t('setup.account.deleted'));
-    },
+  return async () => {
+    await accountsApi.remove();
+    await Promise.all([signOut(), workspace?.leave()]);
+    showDone(t('setup.account.deleted'));
   };
 }

@@ -43,7 +43,7 @@ export default function JoinScreen() {
         invites.length === 0 && <ActionButton kind="plain" label={t('auth.join.check')} onPress={lookAgain} />
       )}
       <ActionButton kind="plain" label={t('auth.signOut')} onPress={signOut} />
-      {user && <DeleteAccountButton kind="plain" />}
+      <DeleteAccountButton kind="plain" />
     </AuthPage>
   );
 }

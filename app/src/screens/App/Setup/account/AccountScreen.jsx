@@ -10,7 +10,7 @@ import TextField from '../../../../components/form/TextField';
 import ChipGroup from '../../../../components/molecules/ChipGroup';
 import Page from '../../../../components/molecules/Page';
 import SectionCard from '../../../../components/molecules/SectionCard';
-import { useAccountChanges } from '../../../../hooks/setup/useAccountChanges';
+import { useRename } from '../../../../hooks/setup/useAccountChanges';
 import { useLanguage } from '../../../../hooks/useLanguage';
 import { useLeaving } from '../../../../hooks/useLeaving';
 import { useSession } from '../../../../hooks/useSession';
@@ -20,7 +20,7 @@ import DeleteAccountButton from './DeleteAccountButton';
 export default function AccountScreen() {
   const { t } = useTranslation();
   const { email, user } = useSession();
-  const { rename } = useAccountChanges();
+  const rename = useRename();
   const { signOut } = useLeaving();
   const language = useLanguage();
   return (

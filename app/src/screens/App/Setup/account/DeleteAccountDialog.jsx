@@ -3,18 +3,15 @@ import { Text } from 'react-native-paper';
 import { email as emailAddress, record } from '@proof/domain/schemas/fields';
 import EmailField from '../../../../components/form/EmailField';
 import FormDialog from '../../../../components/form/FormDialog';
-import Notice from '../../../../components/molecules/Notice';
-import { tones } from '../../../../core/theme';
-import { useAccountChanges } from '../../../../hooks/setup/useAccountChanges';
-import { useOutbox } from '../../../../hooks/useOutbox';
+import { useDeleteAccount } from '../../../../hooks/setup/useAccountChanges';
 import { useSession } from '../../../../hooks/useSession';
+import DeletionWarnings from './DeletionWarnings';
 
 /** Nothing can undo this, so the person types their email address to confirm it. */
 export default function DeleteAccountDialog({ onDismiss }) {
   const { t } = useTranslation();
   const { email, user } = useSession();
-  const { unsentCount: count } = useOutbox();
-  const { deleteAccount } = useAccountChanges();
+  const deleteAccount = useDeleteAccount();
   const schema = record({ email: emailAddress().required().oneOf([email], { code: 'not_your_email' }) });
   return (
     <FormDialog
@@ -27,14 +24,7 @@ export default function DeleteAccountDialog({ onDismiss }) {
       onDismiss={onDismiss}
     >
       <Text variant="bodyLarge">{t('setup.account.deleting')}</Text>
-      {user.role === 'owner' && <Notice tone={tones.warning} message={t('setup.account.deletingOwner')} />}
-      {count > 0 && (
-        <Notice
-          tone={tones.danger}
-          title={t('auth.unsent.title', { count })}
-          message={t('setup.account.deletingUnsent')}
-        />
-      )}
+      {user && <DeletionWarnings role={user.role} />}
       <EmailField name="email" label={t('common.email')} hint={t('setup.account.typeEmail', { email })} />
     </FormDialog>
   );
