@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { northOf } from './support/fieldSteps.js';
 import { createFirm } from './support/firm.js';
 import { stageForTests } from './support/stage.js';
 import { control, fill, goTo, gone, press, see, signIn } from './support/steps.js';
@@ -97,4 +98,42 @@ test('a contact of two companies signs in once, and each portal wears its own co
   await press(page, 'Account');
   await press(page, 'Switch to Brightside Cleaning');
   await see(page, 'North Plaza');
+});
+
+test('text typed in a dialog is not lost to the browser’s Back, which asks once though a form lies under it', async (t) => {
+  const { owner } = await createFirm(stage.server);
+  const page = await stage.open(t, { as: owner, width: 1280 });
+  for (const [section, pageField, opener, field] of [
+    ['Crew', null, 'Invite someone', 'Email'],
+    ['Sites', 'Site name', 'New client', 'Client name'],
+  ]) {
+    await goTo(page, section);
+    if (pageField) await press(page, 'Add site').then(() => fill(page, pageField, 'Depot'));
+    await press(page, opener);
+    await fill(page, field, 'half');
+    const address = page.url();
+    await page.evaluate(() => globalThis.history.back());
+    await press(page, 'Keep editing');
+    await gone(page, 'Keep editing');
+    await page.waitForURL(address);
+    assert.equal(await page.getByLabel(field, { exact: true }).inputValue(), 'half');
+    await page.evaluate(() => globalThis.history.back());
+    await press(page, 'Discard');
+    await page.getByRole('dialog').waitFor({ state: 'detached' });
+  }
+  await heading(page, 'Sites');
+});
+
+test('a reason typed at check-in is not lost to the browser’s Back', async (t) => {
+  const firm = await createFirm(stage.server);
+  const ana = await firm.hire('Ana Ruiz');
+  await firm.plan({ crew: ana });
+  const page = await stage.open(t, { as: ana, position: northOf(firm.site, 600) });
+  await press(page, 'North Plaza');
+  await press(page, 'Check in');
+  await fill(page, 'Reason', 'Parked at the far gate');
+  await page.evaluate(() => globalThis.history.back());
+  await press(page, 'Keep editing');
+  await press(page, 'Check in anyway');
+  await see(page, /^Checked in at/);
 });

@@ -5,6 +5,7 @@ import DialogBox from '../molecules/DialogBox';
 import DiscardDialog from './DiscardDialog';
 import FormOutcome from './FormOutcome';
 import FormRoot from './FormRoot';
+import LeaveGuard from './LeaveGuard';
 
 /** Cancel closes it at once. The Back button and the Escape key are pressed by habit, so they ask first. */
 export default function FormDialog({ title, onDismiss, children, onSaved, submitLabel, submitKind, ...form }) {
@@ -30,7 +31,7 @@ export default function FormDialog({ title, onDismiss, children, onSaved, submit
           }
         >
           {typeof children === 'function' ? children(formik) : children}
-
+          <LeaveGuard active={formik.dirty && !formik.isSubmitting} />
           {asking && <DiscardDialog onAnswer={(discard) => (discard ? onDismiss() : setAsking(false))} />}
         </DialogBox>
       )}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { REASON_LENGTH } from '@proof/domain/limits';
 import ActionButton from '../../../components/atoms/ActionButton';
 import OutlinedField from '../../../components/atoms/OutlinedField';
+import LeaveGuard from '../../../components/form/LeaveGuard';
 import DialogBox from '../../../components/molecules/DialogBox';
 import Notice from '../../../components/molecules/Notice';
 import PositionNotice from '../../../components/organisms/PositionNotice';
@@ -48,6 +49,7 @@ export default function PresenceDialog({ step, siteAt, record, onClose }) {
         />
       )}
       {error && <Notice tone={tones.danger} message={errorText(error)} />}
+      <LeaveGuard active={reason !== '' && !saving} />
     </DialogBox>
   );
 }
