@@ -7,6 +7,7 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 const PLENTY_OF_SPACE = 8e9;
 const root = fs.mkdtempSync(path.join(os.tmpdir(), 'proof-phone-'));
 let container = 0;
+let folderToPick = null;
 let freeBytes = PLENTY_OF_SPACE;
 
 const containerPath = () => path.join(root, `container-${container}`);
@@ -41,6 +42,17 @@ class Entry {
 }
 
 export class Directory extends Entry {
+  static async pickDirectoryAsync() {
+    if (!folderToPick) throw Object.assign(new Error('The picker was cancelled'), { code: 'ERR_PICKER_CANCELLED' });
+    return folderToPick;
+  }
+
+  createFile(name) {
+    const file = new File(this, name);
+    file.write('');
+    return file;
+  }
+
   get exists() {
     return fs.existsSync(this.path) && fs.statSync(this.path).isDirectory();
   }
@@ -104,6 +116,8 @@ export const Paths = {
 
 export const fakeDisk = {
   purgeCache: () => Paths.cache.delete(),
+  /** The folder that the person will choose in the system's picker. With none on offer, they cancel. */
+  offerFolder: () => (folderToPick = folder('Chosen')),
   leaveFree(bytes) {
     freeBytes = bytes;
   },
@@ -121,6 +135,7 @@ export const fakeDisk = {
 export function resetFake() {
   fs.rmSync(containerPath(), { recursive: true, force: true });
   container += 1;
+  folderToPick = null;
   freeBytes = PLENTY_OF_SPACE;
 }
 

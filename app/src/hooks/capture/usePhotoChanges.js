@@ -1,17 +1,26 @@
+import { useTranslation } from 'react-i18next';
 import { isManager } from '../../data/roles';
 import { photosApi } from '../../services/api/photos';
 import { saveFile } from '../../services/device/saveFile';
 import { useCachedQuery } from '../useCachedQuery';
 import { useSave } from '../useSave';
+import { useToast } from '../useToast';
 import { useWorkspace } from '../useWorkspace';
 
 /** What this person may do to a photo. An action that is not allowed is missing. */
 export function usePhotoChanges({ photo, working }) {
+  const { t } = useTranslation();
+  const { showDone } = useToast();
   const { user, fieldWork } = useWorkspace();
   const { save, attempt } = useSave();
   const { id, visitId } = photo;
   const received = Boolean(photo.receivedAt);
-  const download = received && saveFile && (() => attempt(async () => saveFile(await photosApi.file(id), `${id}.jpg`)));
+  const download = received && (() => attempt(saveCopy));
+
+  async function saveCopy() {
+    const outcome = await saveFile(await photosApi.file(id), `${id}.jpg`, 'image/jpeg');
+    if (outcome?.savedSilently) showDone(t('common.saved'));
+  }
 
   if (working && photo.takenBy === user.id && !photo.hidden) {
     return {

@@ -1,3 +1,3 @@
 import { saveFile } from './saveFile';
 
-export const showPdf = async (bytes, fileName) => saveFile(new Blob([bytes], { type: 'application/pdf' }), fileName);
+export const showPdf = async (bytes, fileName) => saveFile(bytes, fileName, 'application/pdf');
