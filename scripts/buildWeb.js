@@ -1,5 +1,5 @@
 import { readConfig } from '../server/src/config.js';
-import { command } from './lib/command.js';
+import { command } from '../server/src/command.js';
 import { ensureInstalled } from './lib/ensureInstalled.js';
 import { buildWeb } from './lib/webBuild.js';
 

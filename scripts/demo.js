@@ -1,6 +1,6 @@
 import { readConfig, StartupError } from '../server/src/config.js';
 import { CONTACT, OWNER_EMAIL, STAFF } from '../server/src/demo/sample.js';
-import { command } from './lib/command.js';
+import { closeOnSignal, command } from '../server/src/command.js';
 import { ensureInstalled } from './lib/ensureInstalled.js';
 import { freePort } from './lib/freePort.js';
 import { buildWeb } from './lib/webBuild.js';
@@ -33,7 +33,6 @@ await command(async () => {
     throw error.code === 'EADDRINUSE' ? new StartupError('PORT is already in use.') : error;
   });
 
-  let closing;
-  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => (closing ??= demo.close()));
+  closeOnSignal(demo.close);
   console.log(welcome(demo.url));
 });

@@ -1,6 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import { readConfig } from '../server/src/config.js';
-import { command } from './lib/command.js';
+import { command } from '../server/src/command.js';
 import { ensureInstalled } from './lib/ensureInstalled.js';
 import { runExpo } from './lib/run.js';
 

@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { readConfig, StartupError } from '../../server/src/config.js';
-import { command } from './command.js';
+import { command } from '../../server/src/command.js';
 import { ensureInstalled } from './ensureInstalled.js';
 
 /** What `backup` and `restore` share. `action` is called once the dependencies are installed. */

@@ -11,6 +11,7 @@ import { openRenderer } from './external/pdf/index.js';
 import { addRoutes } from './http/addRoutes.js';
 import { answerError } from './http/answerError.js';
 import { harden, serverOptions } from './http/hardening.js';
+import { serveOpenApi } from './http/openApi.js';
 import { readBodies } from './http/readBodies.js';
 import { loadRoutes } from './http/routeTable.js';
 import { serveWebApp } from './http/serveWebApp.js';
@@ -42,7 +43,8 @@ export async function createServer({ config, clock = systemClock, acceptAnyCode 
 
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((request, reply) => answerError(refusal('not_found'), request, reply));
-  await harden(app, { config, routes });
+  await harden(app, config);
+  serveOpenApi(app, routes);
   await readBodies(app);
   await serveWebApp(app, config);
   // Only for the routes that ask for it, with `options.compress`.

@@ -1,4 +1,5 @@
 import { setFlagsFromString } from 'node:v8';
+import { closeOnSignal, command } from './command.js';
 import { readConfig, StartupError } from './config.js';
 import { createServer } from './createServer.js';
 
@@ -23,17 +24,10 @@ async function serve() {
   });
   server.startJobs();
 
-  // A terminal signals npm and the server alike, and npm passes its signal on, so one stop can arrive twice.
-  let closing;
-  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => (closing ??= server.close()));
+  closeOnSignal(server.close);
 
   console.log(`Proof Service is running at ${url}`);
   if (!config.smtpUrl) console.log('SMTP_URL is not set, so mail is saved as files and sign-in codes appear here.');
 }
 
-try {
-  await serve();
-} catch (error) {
-  console.error(error instanceof StartupError ? error.message : error);
-  process.exit(1);
-}
+await command(serve);

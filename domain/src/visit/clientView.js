@@ -1,3 +1,4 @@
+import { pick } from '../pick.js';
 import { visiblePhotos } from './visitPhotos.js';
 
 // Each list names what a client may see. A field added to a visit stays private until it is added here.
@@ -19,12 +20,11 @@ const FLAGS = [
 
 export const CLIENT_VISIBLE_STATES = ['in_progress', 'completed'];
 
-const pick = (record, fields) =>
-  record ? Object.fromEntries(fields.filter((field) => field in record).map((field) => [field, record[field]])) : null;
+const clientFix = (fix) => (fix ? pick(fix, FIX_FIELDS) : null);
 
 const fixesOf = ({ checkIn, checkOut }) => ({
-  checkIn: pick(checkIn, FIX_FIELDS),
-  checkOut: pick(checkOut, FIX_FIELDS),
+  checkIn: clientFix(checkIn),
+  checkOut: clientFix(checkOut),
 });
 
 const clientPhoto = (photo) => pick(photo, PHOTO_FIELDS);

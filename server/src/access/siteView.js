@@ -1,3 +1,4 @@
+import { pick } from '@proof/domain/pick';
 import { assignedSiteIds } from './visits.js';
 
 const PICKER = ['id', 'name', 'address', 'lat', 'lng', 'radiusM', 'timeZone', 'offsets', 'version'];
@@ -13,7 +14,7 @@ export async function loadAssignedSiteIds(db, actor) {
 /** The part of a site that the actor may read. Crew get its notes only through a team or an assigned visit. */
 export function siteView(actor, site, assigned) {
   if (actor.isOffice) return site;
-  const view = Object.fromEntries(FIELDS[actor.role].map((field) => [field, site[field]]));
+  const view = pick(site, FIELDS[actor.role]);
   const mayReadNotes = actor.role === 'crew' && (actor.teamSiteIds.has(site.id) || assigned.has(site.id));
   return mayReadNotes ? { ...view, notes: site.notes } : view;
 }

@@ -2,7 +2,7 @@
 //   manifest.json     the format, the migrations applied, and which snapshot is current. Written last.
 //   snapshot-ID/      tables/NAME.jsonl.gz, one row a line, and media.jsonl.gz, each file's key and SHA-256
 //   media/KEY         the files, shared by successive backups to this folder
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { createReadStream, createWriteStream, existsSync } from 'node:fs';
 import { mkdir, readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -18,7 +18,7 @@ const WRITE_CHUNK = 256 * 1024;
 
 export const tableFile = (folder, snapshot, table) => path.join(folder, snapshot, 'tables', `${table}.jsonl.gz`);
 export const mediaIndex = (folder, snapshot) => path.join(folder, snapshot, 'media.jsonl.gz');
-export const checksum = (bytes) => createHash('sha256').update(bytes).digest('hex');
+export const checksum = (bytes) => hash('sha256', bytes);
 
 /** What a folder holds, leaving out what a freshly mounted disk already has. */
 export const contentsOf = async (folder) =>

@@ -83,7 +83,7 @@ function operation({ url, summary, access, query, body, form }) {
 }
 
 /** The API's description, from the route table and the schemas that validate its requests. */
-export function openApi(routes) {
+function openApi(routes) {
   const paths = {};
   for (const route of routes) {
     const path = route.url.replace(/:(\w+)/g, '{$1}');
@@ -95,4 +95,9 @@ export function openApi(routes) {
     paths,
     components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } }, responses: { refusal: REFUSAL } },
   };
+}
+
+export function serveOpenApi(app, routes) {
+  let description;
+  app.get('/openapi.json', async () => (description ??= openApi(routes)));
 }

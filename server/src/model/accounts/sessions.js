@@ -1,3 +1,4 @@
+import { notFound } from '../../access/lookup.js';
 import { mayHandIn } from '../../access/rules.js';
 import { hashOfSecret, newToken } from '../../access/tokens.js';
 import { refusal } from '../../errors.js';
@@ -39,7 +40,7 @@ export async function switchCompany({ db, clock }, { email }, companyId) {
     .selectAll('users')
     .where('companies.id', '=', companyId)
     .executeTakeFirst();
-  if (!user) throw refusal('not_found', { problems: { companyId: { code: 'not_found' } } });
+  if (!user) throw notFound('companyId');
   if (!user.active && !mayHandIn(user, now)) throw refusal('account_deactivated');
   return db.write(async (trx) => {
     await noteChoice(trx, user.id, now);

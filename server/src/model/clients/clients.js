@@ -59,7 +59,7 @@ export const changeClient = (deps, actor, id, { name, reportEmails, portalEmail 
     const columns = { ...named(name), reportEmails: JSON.stringify(reportEmails), portalEmail };
     const after = await updateRow(trx, 'clients', before, columns);
     await followPortalEmail(deps, trx, actor, after, before.portalEmail);
-    await afterClientChange(deps, trx, seq, { clientId: id });
+    await afterClientChange(deps, trx, seq, after);
     return after;
   });
 

@@ -51,6 +51,6 @@ export const changeCompany = (deps, actor, changes) =>
     const before = await loadCompany(trx, actor.companyId);
     await updateRow(trx, 'companies', before, settingColumns(changes));
     const after = await loadCompany(trx, actor.companyId);
-    if (after.timeZone !== before.timeZone) await afterCompanyChange(deps, trx, seq, { before, after });
+    await afterCompanyChange(deps, trx, seq, { before, after });
     return presentCompany(deps, actor, after);
   });

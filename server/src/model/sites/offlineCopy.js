@@ -8,7 +8,7 @@ import { presentSites } from './readSites.js';
 const NO_VISITS = new Set();
 
 /** A digest of everything, short of a site's own row, that decides which sites a copy holds and how they read. */
-async function scopeOf({ db, clock }, actor) {
+async function scopeDigest({ db, clock }, actor) {
   const assigned = actor.company.crewSeeAllSites ? [] : [...(await loadAssignedSiteIds(db.read, actor))].sort();
   // The offsets of time zones reach over a year ahead, so a fresh copy each year keeps them true.
   const year = clock.now().getUTCFullYear();
@@ -40,7 +40,7 @@ async function templatesIfChanged(db, actor, version) {
 /** The sites and templates that a phone keeps, or what has changed in them since the token of its last copy. */
 export async function readOfflineCopy(deps, actor, token = '') {
   const db = deps.db.read;
-  const scope = await scopeOf(deps, actor);
+  const scope = await scopeDigest(deps, actor);
   const since = `${scope}.${actor.setupSeq}`;
   if (token === since) return { since, full: false, sites: [], removedSiteIds: [], templates: null };
 

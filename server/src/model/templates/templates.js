@@ -50,7 +50,7 @@ const saveTemplate = (deps, actor, id, columnsFor) =>
   writeSetup(deps, actor.companyId, async (trx, seq) => {
     const before = await findIn(visibleTemplates(trx, actor), id);
     const after = await updateRow(trx, 'templates', before, { ...columnsFor(before), version: seq });
-    await afterTemplateChange(deps, trx, seq, { before, after: after.deletedAt ? null : after });
+    await afterTemplateChange(deps, trx, seq, { before, after });
     return presentTemplate(after);
   });
 

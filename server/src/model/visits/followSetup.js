@@ -28,9 +28,6 @@ const changeUpcoming = (deps, trx, seq, companyId, filters, change) =>
     stateAt(visit, deps.clock.now()) === 'scheduled' ? change(setup, visit) : visit,
   );
 
-const companyOf = async (trx, table, id) =>
-  (await trx.selectFrom(table).select('companyId').where('id', '=', id).executeTakeFirstOrThrow()).companyId;
-
 /** Visits at a "New site here" had no client to freeze. They take its first one, and their reports go out. */
 const giveFirstClient = (deps, trx, seq, site) =>
   changeEach(deps, trx, seq, site.companyId, { siteId: site.id }, async (setup, visit) => {
@@ -67,7 +64,7 @@ export async function afterSiteDelete(deps, trx, seq, { site }) {
 export async function afterTemplateChange(deps, trx, seq, { before, after }) {
   const { id, companyId, version } = before;
   await keepRevision(deps, trx, seq, { id, version, items: JSON.parse(before.items) });
-  if (!after || after.deletedAt) await dropTemplateFromSchedules(trx, before);
+  if (after.deletedAt) await dropTemplateFromSchedules(trx, before);
   await changeUpcoming(deps, trx, seq, companyId, {}, (setup, visit) =>
     visit.templateId === id ? withTemplate(setup, visit) : visit,
   );
@@ -88,10 +85,8 @@ export async function afterUserChange(deps, trx, seq, { before, after }) {
   await changeUpcoming(deps, trx, seq, after.companyId, returns ? {} : { crewId: after.id }, withCrew);
 }
 
-export async function afterClientChange(deps, trx, seq, { clientId }) {
-  await changeUpcoming(deps, trx, seq, await companyOf(trx, 'clients', clientId), { clientId }, (setup, visit) =>
-    withClient(setup, visit, clientId),
-  );
+export async function afterClientChange(deps, trx, seq, { id: clientId, companyId }) {
+  await changeUpcoming(deps, trx, seq, companyId, { clientId }, (setup, visit) => withClient(setup, visit, clientId));
 }
 
 export async function afterCompanyChange(deps, trx, seq, { before, after }) {

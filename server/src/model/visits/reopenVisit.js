@@ -10,7 +10,7 @@ import { setupReader } from './setupReader.js';
 import { draftVisit, insertVisits, loadVisit, saveVisit } from './store.js';
 
 /** Makes a new ad-hoc visit for a missed or unfinished one, which stays on record. A repeat gives the same new visit. */
-export const reopenVisit = (deps, actor, id, { id: newId = randomUUID(), ...assignment } = {}) =>
+export const reopenVisit = (deps, actor, id, { id: newId = randomUUID(), ...assignment }) =>
   deps.db.writeCompany(actor.companyId, async (trx, seq) => {
     const now = deps.clock.now();
     const visit = await managedVisit(trx, actor, id);

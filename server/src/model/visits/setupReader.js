@@ -1,3 +1,4 @@
+import { membersOfTeams } from '../../access/setup.js';
 import { oneOf } from '../../db/conditions.js';
 
 /** Reads the setup records that visits copy from, each once. Deleted ones are found too. Lives for one transaction. */
@@ -20,12 +21,7 @@ export function setupReader(trx, companyId) {
       .where('companyId', '=', companyId)
       .where('active', '=', 1)
       .where('role', '!=', 'client')
-      .where((eb) =>
-        eb.or([
-          oneOf('id', userIds),
-          eb('id', 'in', eb.selectFrom('teamMembers').select('userId').where(oneOf('teamId', teamIds))),
-        ]),
-      )
+      .where((eb) => eb.or([oneOf('id', userIds), eb('id', 'in', membersOfTeams(trx, teamIds))]))
       .orderBy('sortName')
       .orderBy('id')
       .execute();

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { insertMany } from '../../db/batches.js';
 
 const sortedKeys = (_, value) =>
@@ -6,10 +6,7 @@ const sortedKeys = (_, value) =>
 
 /** The same for every repeat of an action. A photo goes by its id. */
 const digestOf = (userId, { kind, work }) =>
-  createHash('sha256')
-    .update(JSON.stringify([userId, kind, kind === 'photo' ? work.id : work], sortedKeys))
-    .digest('hex')
-    .slice(0, 32);
+  hash('sha256', JSON.stringify([userId, kind, kind === 'photo' ? work.id : work], sortedKeys)).slice(0, 32);
 
 /** Parts actions into those that are `fresh`, and the statuses of those that were handed in before. */
 export async function siftRepeats(trx, visitId, userId, actions) {
