@@ -13,6 +13,7 @@ test('one change on the Teams screen moves a leaver’s visits from their Today 
   const team = await firm.owner.post('/teams', { name: 'Nights', memberIds: [leaver.id] });
   const soon = new Date(stage.server.clock.now().getTime() + HOUR).toISOString();
   await firm.plan({ teamIds: [team.id], at: soon });
+  await firm.plan({ crew: leaver, site: await firm.addSite({ name: 'One-off' }), at: soon });
   const depot = await firm.addSite({ name: 'Depot' });
   const [startDate, startTime] = [soon.slice(0, 10), soon.slice(11, 16)];
   await firm.owner.post('/schedules', {
@@ -41,6 +42,7 @@ test('one change on the Teams screen moves a leaver’s visits from their Today 
   await Promise.all([leaversPhone.reload(), successorsPhone.reload()]);
   await see(successorsPhone, 'North Plaza');
   await see(successorsPhone, 'Depot');
+  await see(successorsPhone, 'One-off');
   await see(leaversPhone, 'No visits today');
   assert.deepEqual((await leaver.get('/visits')).items, []);
 });

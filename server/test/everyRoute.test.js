@@ -105,6 +105,8 @@ const ID_FIELDS = {
   managesTeamIds: ['team', () => ({ role: 'manager' })],
   memberIds: ['crew'],
   crewIds: ['crew'],
+  absentId: ['crew'],
+  standInId: ['crew'],
   ids: ['plannedVisit'],
 };
 const SHARED_BY_AREAS = ['company', 'template'];

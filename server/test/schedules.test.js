@@ -128,6 +128,44 @@ test('a rained-off day moves in one step: missed stops too, started ones skipped
   assert.equal((await read(owner, visits[0])).state, 'scheduled');
 });
 
+test('a move to another time keeps the gaps over midnight, keeps a miss on record, and never lands in the past', async () => {
+  const { owner, plan, goTo } = await openFirm();
+  const visits = [await plan({ scheduledAt: at(400) }), await plan()];
+  goTo(DAY + 300);
+  const tooLate = owner.send('POST', '/visits/bulk', { ids: [visits[1].id], action: 'move', date: '2030-03-05' });
+  assert.deepEqual(Object.keys((await tooLate).body.error.fields), ['date']);
+
+  const { items } = await bulk(owner, visits, { action: 'move', date: '2030-03-05', time: '22:00' });
+  assert.deepEqual(
+    items.map(({ scheduledAt, state, missedStarts }) => [scheduledAt.slice(8, 16), state, missedStarts]),
+    [
+      ['06T04:40', 'scheduled', [at(400)]],
+      ['05T22:00', 'scheduled', [at(0)]],
+    ],
+  );
+});
+
+test('a stand-in takes one member’s place in a team, until they are taken off the visit', async () => {
+  const { owner, ana, hire, plan, schedule } = await openFirm();
+  const [ben, cy, di] = [await hire({ name: 'Ben' }), await hire({ name: 'Cy' }), await hire({ name: 'Di' })];
+  const team = await addTeam(owner, { memberIds: [ana.id, ben.id] });
+  const { id } = await schedule({ crewIds: [], teamIds: [team.id] });
+  const [visit] = await everyVisit(owner);
+  const bensOwn = await plan({ crewIds: [ben.id] });
+  const crewOf = async (which) => (await read(owner, which)).crew.map(({ name }) => name).join();
+
+  await bulk(owner, [visit, bensOwn], { action: 'standIn', absentId: ana.id, standInId: cy.id });
+  await owner.patch(`/schedules/${id}`, { startTime: '20:00' });
+  assert.deepEqual([await crewOf(visit), await crewOf(bensOwn)], ['Ben,Cy', 'Ben']);
+  await refused(ana.send('GET', `/visits/${visit.id}`), 404, 'not_found');
+
+  await owner.patch(`/users/${cy.id}`, { active: false });
+  assert.deepEqual(await owner.post('/visits/hand-over', { absentId: cy.id, standInId: di.id }), { count: 1 });
+  assert.equal(await crewOf(visit), 'Ben,Di');
+  await bulk(owner, [visit], { action: 'reassign', teamIds: [team.id] });
+  assert.equal(await crewOf(visit), 'Ana,Ben');
+});
+
 test('one change of membership updates every future visit, and a started one keeps who was there', async () => {
   const { owner, ana, hire, schedule } = await openFirm();
   const ben = await hire();

@@ -8,6 +8,11 @@ export const fieldEvents = (visit, kinds = ['checkIn', 'checkOut', 'unfinished']
 
 /** What happened on a visit, in order. */
 export const visitTimeline = (visit) =>
-  [{ kind: 'due', at: visit.scheduledAt }, ...fieldEvents(visit), { kind: 'cancelled', at: visit.cancelledAt }]
+  [
+    ...(visit.missedStarts ?? []).map((at) => ({ kind: 'missed', at })),
+    { kind: 'due', at: visit.scheduledAt },
+    ...fieldEvents(visit),
+    { kind: 'cancelled', at: visit.cancelledAt },
+  ]
     .filter(({ at }) => at)
     .sort((a, b) => millis(a.at) - millis(b.at));

@@ -19,6 +19,7 @@ import {
   record,
   text,
   textFlag,
+  timeOfDay,
 } from './fields.js';
 import { LONGEST } from './lengths.js';
 
@@ -47,6 +48,7 @@ const fix = record({
 const tick = record({
   itemId: id().required(),
   done: flag().required(),
+  noteOnly: flag(),
   at: instant().required(),
   note: paragraph(LONGEST.notes).nullable(),
   photoIds: idList(MOST_ON_A_VISIT.photos),
@@ -105,13 +107,20 @@ export const visitQuerySchema = visitFilterSchema.shape({
 
 export const reopenSchema = record({ id: id(), ...assignmentFields });
 
+export const standInSchema = record({ absentId: id().required(), standInId: id().required() });
+
+const ofStandIn = () => id().when('action', { is: 'standIn', then: (person) => person.required() });
+
 export const bulkChangeSchema = record({
   ids: idList(MOST_IN_A_BULK_CHANGE).required().min(1),
-  action: choice(['reassign', 'move', 'cancel']).required(),
+  action: choice(['reassign', 'move', 'standIn', 'cancel']).required(),
   teamIds: assignmentFields.teamIds,
   crewIds: assignmentFields.crewIds.when(['action', 'teamIds'], {
     is: (action, teamIds) => action === 'reassign' && !teamIds,
     then: (crewIds) => crewIds.required(),
   }),
   date: date().when('action', { is: 'move', then: (day) => day.required() }),
+  time: timeOfDay(),
+  absentId: ofStandIn(),
+  standInId: ofStandIn(),
 });

@@ -1,4 +1,10 @@
-import { bulkChangeSchema, reopenSchema, visitQuerySchema, visitWriteSchema } from '@proof/domain/schemas/visit';
+import {
+  bulkChangeSchema,
+  reopenSchema,
+  standInSchema,
+  visitQuerySchema,
+  visitWriteSchema,
+} from '@proof/domain/schemas/visit';
 import { viewOf } from '../access/visits.js';
 import { deviceTimeOf } from '../http/deviceTime.js';
 import { wakeReports } from '../model/reports/followVisit.js';
@@ -6,6 +12,7 @@ import { visitsSince } from '../model/since/visitsSince.js';
 import { changeVisits } from '../model/visits/bulkChange.js';
 import { dismissHeldWork, releaseHeldWork } from '../model/visits/decideHeldWork.js';
 import { readableVisit } from '../model/visits/findVisit.js';
+import { handOverVisits } from '../model/visits/handOver.js';
 import { listHeldWork } from '../model/visits/heldWork.js';
 import { listVisits } from '../model/visits/listVisits.js';
 import { catchUp } from '../model/visits/missed.js';
@@ -56,9 +63,17 @@ export const routes = [
     method: 'POST',
     url: '/visits/bulk',
     access: 'office',
-    summary: 'Reassign, move or cancel many visits',
+    summary: 'Reassign, move or cancel many visits, or give them a stand-in',
     body: bulkChangeSchema,
     handler: ({ deps, actor, body }) => changeVisits(deps, actor, body),
+  },
+  {
+    method: 'POST',
+    url: '/visits/hand-over',
+    access: 'wholeCompany',
+    summary: 'Give someone else every unstarted visit that names a person',
+    body: standInSchema,
+    handler: ({ deps, actor, body }) => handOverVisits(deps, actor, body),
   },
   {
     method: 'POST',

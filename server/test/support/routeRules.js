@@ -143,6 +143,10 @@ const VISITS = {
     usesUp: true,
     body: ({ record }) => ({ ids: [record.id], action: 'reassign', crewIds: [] }),
   },
+  'POST /visits/hand-over': {
+    who: WHOLE_COMPANY,
+    body: ({ area }) => ({ absentId: area.manager.id, standInId: area.crew.id }),
+  },
   'POST /visits/:id/reopen': { who: OFFICE, on: 'missedVisit', usesUp: true, body: () => ({}) },
   'GET /visits/:id/held': { who: OFFICE, on: 'openVisit' },
   'POST /visits/:id/dismiss': { who: OFFICE, on: 'openVisit' },

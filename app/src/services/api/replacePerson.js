@@ -1,10 +1,11 @@
 import { membersApi } from './members';
 import { schedulesApi } from './schedules';
+import { visitsApi } from './visits';
 
 const distinct = (ids) => [...new Set(ids)];
 
 /**
- * Gives one person's places in teams and schedules to another. The leaver loses their teams last, so after a
+ * Gives one person's places in teams, schedules and single visits to another. The leaver loses their teams last, so after a
  * failure on the way no visit is left without anybody, and trying again finishes the job.
  */
 export async function replacePerson({ leaverId, successorId, deactivate }) {
@@ -19,5 +20,6 @@ export async function replacePerson({ leaverId, successorId, deactivate }) {
       crewIds: distinct(crewIds.map((each) => (each === leaverId ? successorId : each))),
     });
   }
+  await visitsApi.handOver({ absentId: leaverId, standInId: successorId });
   await membersApi.update(leaverId, { teamIds: [], ...(deactivate && { active: false }) });
 }

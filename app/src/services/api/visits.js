@@ -19,6 +19,7 @@ export const visitsApi = {
   get,
   heldWork: (id) => collection(`/visits/${id}/held`).all(),
   changeMany,
+  handOver: (people) => post('hand-over', people),
   reopen: (id, crew) => post(`${id}/reopen`, crew),
   release: (id) => post(`${id}/release`),
   dismiss: (id) => post(`${id}/dismiss`),

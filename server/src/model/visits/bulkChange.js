@@ -1,39 +1,65 @@
-import { localTime } from '@proof/domain/time/localTime';
+import { localTime, millis } from '@proof/domain/time/localTime';
 import { instantOf } from '@proof/domain/time/zones';
-import { visitTime } from '@proof/domain/visit/state';
+import { isOverdue, visitTime } from '@proof/domain/visit/state';
 import { viewOf } from '../../access/visits.js';
-import { isRefusal, refusal } from '../../errors.js';
-import { cancelled, replanned } from './changePlan.js';
-import { checkPlan } from './checkPlan.js';
+import { invalid, isRefusal, refusal } from '../../errors.js';
+import { cancelled, isOnCrew, replanned, withStandIn } from './changePlan.js';
+import { checkPlan, checkStandIn } from './checkPlan.js';
 import { assertManages } from './findVisit.js';
 import { setupReader } from './setupReader.js';
 import { loadVisits, saveVisit } from './store.js';
 
+const isMovable = (visit) => !visit.checkIn && !visit.cancelledAt && !visit.reopenedAsId;
+
+/** Without a `time` each visit keeps its own. With one the earliest starts then, and the rest keep their gaps. */
+function newStarts(visits, { date, time }) {
+  const startOf = (visit) => millis(visitTime(visit));
+  const ownTime = (visit) => instantOf(date, localTime(visitTime(visit), visit.site.offsets), visit.site.timeZone);
+  const [first] = visits.filter(isMovable).sort((a, b) => startOf(a) - startOf(b));
+  if (!time || !first) return (visit) => (date === visit.date ? visit.scheduledAt : ownTime(visit));
+  const shift = millis(instantOf(date, time, first.site.timeZone)) - startOf(first);
+  return (visit) => new Date(startOf(visit) + shift).toISOString();
+}
+
+/** Each gives the change to make to one visit. */
 const ACTIONS = {
-  reassign: (setup, visit, { crewIds = [], teamIds = [] }) => replanned(setup, visit, { crewIds, teamIds }),
-  move: (setup, visit, { date }) => {
-    const time = localTime(visitTime(visit), visit.site.offsets);
-    return date === visit.date
-      ? visit
-      : replanned(setup, visit, { scheduledAt: instantOf(date, time, visit.site.timeZone) });
+  reassign:
+    ({ setup, now }, { crewIds = [], teamIds = [] }) =>
+    (visit) =>
+      replanned(setup, visit, { crewIds, teamIds }, now),
+  move({ setup, now, visits }, change) {
+    const newStart = newStarts(visits, change);
+    if (visits.some((visit) => isMovable(visit) && isOverdue(newStart(visit), now))) {
+      throw invalid({ date: { code: 'already_missed' } });
+    }
+    return (visit) => replanned(setup, visit, { scheduledAt: newStart(visit) }, now);
   },
-  cancel: (setup, visit, change, now) => cancelled(visit, now),
+  standIn:
+    ({ setup }, change) =>
+    (visit) =>
+      withStandIn(setup, visit, change),
+  cancel:
+    ({ now }) =>
+    (visit) =>
+      cancelled(visit, now),
 };
 
 /** Changes many visits in one step. One that has moved on meanwhile is `skipped`, and does not stop the rest. */
 export const changeVisits = (deps, actor, change) =>
   deps.db.writeCompany(actor.companyId, async (trx, seq) => {
-    const visits = await loadVisits(trx, change.ids);
-    if (visits.length < change.ids.length) throw refusal('not_found');
-    for (const visit of visits) assertManages(actor, visit);
+    const named = await loadVisits(trx, change.ids);
+    if (named.length < change.ids.length) throw refusal('not_found');
+    for (const visit of named) assertManages(actor, visit);
     await checkPlan(trx, actor, change);
+    await checkStandIn(trx, actor, change);
 
+    const visits = change.action === 'standIn' ? named.filter((visit) => isOnCrew(visit, change.absentId)) : named;
     const setup = setupReader(trx, actor.companyId);
+    const changed = ACTIONS[change.action]({ setup, visits, now: deps.clock.now() }, change);
     const answer = { items: [], skipped: [] };
     for (const visit of visits) {
       try {
-        const changed = await ACTIONS[change.action](setup, visit, change, deps.clock.now());
-        answer.items.push(viewOf(actor, await saveVisit(deps, trx, seq, visit, changed)));
+        answer.items.push(viewOf(actor, await saveVisit(deps, trx, seq, visit, await changed(visit))));
       } catch (error) {
         if (!isRefusal(error)) throw error;
         answer.skipped.push({ id: visit.id, code: error.code });

@@ -4,6 +4,8 @@ import { invalid } from '../../errors.js';
 
 const added = (ids = [], current = []) => ids.filter((id) => !current.includes(id));
 
+const cannotWork = ({ active, role }) => !active || role === 'client';
+
 /** Checks that a manager may name each record that a plan adds to the `current` one. */
 export async function checkPlan(trx, actor, plan, current = {}) {
   if (plan.siteId && plan.siteId !== current.siteId) await findIn(visibleSites(trx, actor), plan.siteId, 'siteId');
@@ -12,6 +14,12 @@ export async function checkPlan(trx, actor, plan, current = {}) {
   }
   await requireAllIn(visibleTeams(trx, actor), added(plan.teamIds, current.teamIds), 'teamIds');
   const people = await requireAllIn(visibleUsers(trx, actor), added(plan.crewIds, current.crewIds), 'crewIds');
-  if (people.some(({ active, role }) => !active || role === 'client'))
-    throw invalid({ crewIds: { code: 'cannot_work' } });
+  if (people.some(cannotWork)) throw invalid({ crewIds: { code: 'cannot_work' } });
+}
+
+export async function checkStandIn(trx, actor, { absentId, standInId }) {
+  if (absentId) await findIn(visibleUsers(trx, actor), absentId, 'absentId');
+  if (!standInId) return;
+  const standIn = await findIn(visibleUsers(trx, actor), standInId, 'standInId');
+  if (cannotWork(standIn)) throw invalid({ standInId: { code: 'cannot_work' } });
 }

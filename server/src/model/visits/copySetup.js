@@ -29,7 +29,9 @@ export async function withTemplate(setup, visit, templateId = visit.templateId) 
 }
 
 export async function withCrew(setup, visit, { crewIds = visit.assignedIds, teamIds = visit.teamIds } = {}) {
-  const crew = await setup.crew(crewIds, teamIds);
+  // A team's member stays off the visit for as long as their stand-in is named on it.
+  const isCovered = (id) => !crewIds.includes(id) && crewIds.includes(visit.internal.standIns?.[id]);
+  const crew = (await setup.crew(crewIds, teamIds)).filter(({ id }) => !isCovered(id));
   return { ...visit, assignedIds: crewIds, teamIds, crewIds: crew.map(({ id }) => id), crew };
 }
 

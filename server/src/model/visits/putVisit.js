@@ -28,7 +28,7 @@ async function applyPlan(deps, trx, seq, setup, actor, visit, plan) {
   if (!actor.active) throw refusal('account_deactivated');
   assertManages(actor, visit);
   await checkPlan(trx, actor, plan, planOf(visit));
-  const changed = await replanned(setup, visit, plan);
+  const changed = await replanned(setup, visit, plan, deps.clock.now());
   return saveVisit(deps, trx, seq, visit, plan.state === 'cancelled' ? cancelled(changed, deps.clock.now()) : changed);
 }
 

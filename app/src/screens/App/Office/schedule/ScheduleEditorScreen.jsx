@@ -8,13 +8,19 @@ import ScheduleForm from './ScheduleForm';
 
 export default function ScheduleEditorScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { id, date } = route.params ?? {};
-  const queries = [useSites(), useTemplates(), useSchedule(id)].slice(0, id ? 3 : 2);
+  const { id, date, like } = route.params ?? {};
+  const queries = [useSites(), useTemplates(), useSchedule(id ?? like)].slice(0, id || like ? 3 : 2);
   return (
     <Loaded queries={queries}>
       {(sites, templates, schedule) =>
         sites.length > 0 ? (
-          <ScheduleForm sites={sites} templates={templates} schedule={schedule} date={date} />
+          <ScheduleForm
+            sites={sites}
+            templates={templates}
+            schedule={id && schedule}
+            model={like && schedule}
+            date={date}
+          />
         ) : (
           <EmptyState
             icon={faLocationDot}

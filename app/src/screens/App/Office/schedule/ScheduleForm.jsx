@@ -6,6 +6,7 @@ import ChipsField from '../../../../components/form/ChipsField';
 import DateField from '../../../../components/form/DateField';
 import FormPage from '../../../../components/form/FormPage';
 import SelectField from '../../../../components/form/SelectField';
+import SwitchField from '../../../../components/form/SwitchField';
 import TimeField from '../../../../components/form/TimeField';
 import Notice from '../../../../components/molecules/Notice';
 import { asOptions } from '../../../../helpers/asOptions';
@@ -17,16 +18,24 @@ import CrewFields from '../shared/CrewFields';
 import EndScheduleButton from './EndScheduleButton';
 import { blankSchedule, scheduleBody } from './scheduleValues';
 
-export default function ScheduleForm({ sites, templates, schedule, date }) {
+/** Edits `schedule`, or makes a new one, which may start as a copy of `model` for another site. */
+export default function ScheduleForm({ sites, templates, schedule, model, date }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const { company } = useSession();
   const today = useToday();
   const { saveSchedule } = useScheduleChanges(schedule?.id);
-  const [blank] = useState(() => blankSchedule({ date, offsets: company.offsets, now: Date.now() }));
+  const [blank] = useState(() =>
+    model
+      ? { ...model, siteId: null, another: true }
+      : blankSchedule({ date, offsets: company.offsets, now: Date.now() }),
+  );
 
-  function leave({ startDate }) {
+  const save = async ({ another, ...body }) => ({ ...(await saveSchedule(body, t('office.schedule.saved'))), another });
+
+  function leave({ id, startDate, another }) {
     if (schedule) navigation.goBack();
+    else if (another) navigation.replace('ScheduleEditor', { like: id });
     else navigation.popTo('Schedule', startDate > today ? { date: startDate } : {});
   }
 
@@ -35,7 +44,7 @@ export default function ScheduleForm({ sites, templates, schedule, date }) {
       initialValues={schedule ?? blank}
       schema={scheduleSchema}
       toBody={scheduleBody}
-      onSubmit={(body) => saveSchedule(body, t('office.schedule.saved'))}
+      onSubmit={save}
       onSaved={leave}
       after={schedule && <EndScheduleButton schedule={schedule} />}
     >
@@ -73,6 +82,9 @@ export default function ScheduleForm({ sites, templates, schedule, date }) {
           )}
           {repeat !== 'none' && (
             <DateField optional name="endDate" label={t('office.fields.endDate')} hint={t('office.schedule.endHint')} />
+          )}
+          {!schedule && (
+            <SwitchField name="another" label={t('office.schedule.another')} hint={t('office.schedule.anotherHint')} />
           )}
         </>
       )}

@@ -12,6 +12,7 @@ export function blankSchedule({ date, offsets, now }) {
     repeat: 'none',
     weekdays: [],
     endDate: null,
+    another: false,
   };
 }
 
@@ -26,8 +27,9 @@ export const scheduleBody = ({
   repeat,
   weekdays,
   endDate,
+  another,
 }) => ({
-  ...{ siteId, templateId, crewIds, teamIds, startDate, startTime, repeat },
+  ...{ siteId, templateId, crewIds, teamIds, startDate, startTime, repeat, another },
   weekdays: repeat === 'weekly' ? weekdays : [],
   endDate: repeat === 'none' ? null : endDate,
 });

@@ -7,6 +7,7 @@ import GlyphButton from '../../../../components/atoms/GlyphButton';
 import CancelButton from './CancelButton';
 import MoveButton from './MoveButton';
 import ReassignButton from './ReassignButton';
+import StandInButton from './StandInButton';
 
 export default function SelectionBar({ selection: { ids, stop }, fromDate }) {
   const { t } = useTranslation();
@@ -21,6 +22,7 @@ export default function SelectionBar({ selection: { ids, stop }, fromDate }) {
       </View>
       <Cluster>
         <ReassignButton {...shared} />
+        <StandInButton {...shared} />
         <MoveButton {...shared} fromDate={fromDate} />
         <CancelButton {...shared} />
       </Cluster>

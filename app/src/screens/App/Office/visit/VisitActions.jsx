@@ -14,6 +14,7 @@ import CancelButton from '../shared/CancelButton';
 import MoveButton from '../shared/MoveButton';
 import ReassignButton from '../shared/ReassignButton';
 import ReopenButton from '../shared/ReopenButton';
+import StandInButton from '../shared/StandInButton';
 
 export default function VisitActions({ visit }) {
   const { t } = useTranslation();
@@ -36,6 +37,7 @@ export default function VisitActions({ visit }) {
   const managing = [
     canReopen(visit) && <ReopenButton key="reopen" visit={visit} />,
     open && <ReassignButton key="reassign" visit={visit} />,
+    unstarted && visit.crewIds.length > 0 && <StandInButton key="standIn" visit={visit} />,
     unstarted && <MoveButton key="move" ids={[visit.id]} fromDate={visit.date} />,
     open && <CancelButton key="cancel" ids={[visit.id]} />,
     unstarted && link('editSchedule', faRepeat, 'ScheduleEditor', visit.scheduleId),
