@@ -73,6 +73,17 @@ test('the PDF and the email give the facts in local time, and nothing private', 
   assert.doesNotMatch(text + mail.text + mail.html, /SECRET/);
 });
 
+test('a client can answer the owner, check the file, and subtract the printed times', async () => {
+  server.clock.set('2030-03-04T15:00:50Z');
+  const { owner, visit } = await setUp();
+  server.clock.set('2030-03-04T15:30:05Z');
+  await visit.finish();
+  const { text } = await readPdf(await mailedPdf(visit));
+  const [mail] = mailsOf(visit);
+  assert.equal(mail.replyTo, owner.email);
+  for (const words of [text, mail.text]) assertHolds(words, ['15:00', '15:30', '30 min', `${server.url}/app/verify`]);
+});
+
 test('a company that works in Spanish reports in Spanish', async () => {
   const { visit } = await setUp({ company: { language: 'es' } });
   await visit.finish();
@@ -82,8 +93,8 @@ test('a company that works in Spanish reports in Spanish', async () => {
 
 test('names stay text, and other scripts are drawn', async () => {
   const name = `<b>O'Neil & "Sons"</b> &amp; <img src=x>`;
-  const scripts = ['Дмитрий', 'Αθήνα', '東京', '서울', 'Nguyễn', 'Łódź'];
-  const site = { name, address: `${scripts.join(' ')} مركز שלום ไทย 😀 \u{10348}` };
+  const scripts = ['Дмитрий', 'Αθήνα', '東京', '서울', 'Nguyễn', 'Łódź', '😀'];
+  const site = { name, address: `${scripts.join(' ')} مركز שלום ไทย \u{10348}` };
   const { visit } = await setUp({ company: { companyName: name }, site });
   await visit.finish();
   assertHolds((await readPdf(await mailedPdf(visit))).text, [name, ...scripts]);

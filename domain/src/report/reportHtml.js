@@ -66,7 +66,7 @@ function checklistSection(checklist, words) {
 }
 
 /** The one report template. `logo` is an image source or null, and `photos` maps each of `report.photoIds` to one. */
-export function reportHtml(report, { logo, photos }) {
+export function reportHtml(report, { logo, photos, verifyUrl }) {
   const { brand, evidence } = report;
   const words = reportWords(brand.language);
   return markup`
@@ -84,12 +84,13 @@ export function reportHtml(report, { logo, photos }) {
         <div class="row tiles">
           ${stopTile(report, words, words.checkIn, evidence.checkIn)}
           ${stopTile(report, words, words.checkOut, evidence.checkOut)}
-          ${tile(words.duration, evidence.duration, markup`<div class="small muted">${words.localTimes(evidence.offset)}</div>`)}
+          ${tile(words.duration, report.timeOnSite, markup`<div class="small muted">${words.localTimes(evidence.offset)}</div>`)}
         </div>
         <div class="row method muted">
           <div class="fill">${words.method(evidence.site.radius)}</div>
           <div class="fixed">${words.reference} ${evidence.visitId}</div>
         </div>
+        <div class="method muted">${words.verify}: ${verifyUrl}</div>
         ${noticeTexts(report).map((text) => markup`<div class="whole notice">${text}</div>`)}
         ${checklistSection(evidence.checklist, words)}
         ${photoSection(report, words, photos)}

@@ -2,6 +2,7 @@ import { formatDistance } from '../geo/distance.js';
 import { PHOTO_PHASES } from '../limits.js';
 import { MINUTE, formatDuration, localDate, localTime, millis, offsetLabel } from '../time/localTime.js';
 import { clientView } from '../visit/clientView.js';
+import { timeOnSiteText } from '../visit/timeOnSite.js';
 import { reportWords } from './reportWords.js';
 
 const LETTER = { width: 612, height: 792, margin: 36 };
@@ -73,12 +74,14 @@ export function reportModel({ visit: fullVisit, company }) {
       crew: crewNames(visit.attendance),
       checkIn: stop(checkIn, site.offsets),
       checkOut: stop(checkOut, site.offsets),
+      // Hashed but not shown. Any change to `evidence` would have every stored report issued anew.
       duration: formatDuration((millis(checkOut.at) - millis(checkIn.at)) / MINUTE),
       checklist: visit.checklist.map(({ label, required, done }) => ({ label, required, done })),
       groups,
       photoGap: photoGap(visit),
       notices: Object.keys(reportWords('en').notices).filter((flag) => visit.flags.includes(flag)),
     },
+    timeOnSite: timeOnSiteText(visit) ?? formatDuration(0),
     photoIds: groups.flatMap((group) => group.photos.map((photo) => photo.id)),
     aspects: Object.fromEntries(visit.photos.map(({ id, width, height }) => [id, width / height || 4 / 3])),
     page: LETTER_ZONES.test(site.timeZone) ? LETTER : A4,

@@ -55,6 +55,7 @@ h3 { margin-top: 12px; font-size: 13px; }
 .photo { display: block; width: 100%; object-fit: contain; border-radius: 4px; background: ${panel}; }
 .legend { margin-top: 3px; font-size: 11px; line-height: 1.3; }
 .method { margin-top: 6px; font-size: 10px; }
+.method + .method { margin-top: 0; }
 .footer { width: 100%; font-size: 10px; }
 `;
 }

@@ -27,6 +27,7 @@ const en = {
   localTimes: (offset) => `Times are local (${offset})`,
   method: (radius) => `Verified means a precise GPS position within ${radius} of the site.`,
   reference: 'Visit',
+  verify: 'Check that a report or photo file is unchanged',
   email: {
     subject: (site, date) => `Proof of service: ${site}, ${date}`,
     summary: (company, site, date) => `${company} completed a visit at ${site} on ${date}.`,
@@ -65,6 +66,7 @@ const es = {
   localTimes: (offset) => `Horas locales (${offset})`,
   method: (radius) => `Verificada: posición GPS precisa a ${radius} del sitio o menos.`,
   reference: 'Visita',
+  verify: 'Compruebe que el archivo de un informe o una foto no se ha alterado',
   email: {
     subject: (site, date) => `Constancia de servicio: ${site}, ${date}`,
     summary: (company, site, date) => `${company} completó una visita en ${site} el ${date}.`,

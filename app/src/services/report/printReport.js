@@ -1,6 +1,7 @@
 import { evidenceText } from '@proof/domain/report/evidenceText';
 import { reportHtml } from '@proof/domain/report/reportHtml';
 import { reportModel } from '@proof/domain/report/reportModel';
+import { serverAddress } from '../api/http';
 import { printToFile } from '../device/printToFile';
 import { sha256OfText } from '../device/sha256';
 import { cachedLogo } from './cachedLogo';
@@ -21,6 +22,7 @@ export async function printReport({ visit, company, files, path }) {
   const photos = {};
   for (const { id, local } of shown) photos[id] = `data:image/jpeg;base64,${await files.base64(local.thumbnailPath)}`;
 
-  await files.keep(await printToFile(reportHtml(report, { logo, photos }), report.page), path);
+  const html = reportHtml(report, { logo, photos, verifyUrl: serverAddress('/app/verify') });
+  await files.keep(await printToFile(html, report.page), path);
   return sha256OfText(evidenceText(report));
 }

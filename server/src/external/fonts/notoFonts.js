@@ -23,13 +23,13 @@ const parseRanges = (unicodeRange) =>
 // These come cut into small files, and only those that a text needs are loaded. What the main font has is left out.
 const FIRST_OTHER_LETTER = 0x590;
 
-function subsetsOf(script) {
-  const folder = `@fontsource-variable/noto-sans-${script}`;
+function subsetsOf(folder, weight) {
+  const family = folder.split('/')[1];
   return Object.entries(require(`${folder}/unicode.json`))
     .filter(([subset]) => !/^(latin|cyrillic|greek|vietnamese)/.test(subset))
     .reverse()
     .map(([subset, unicodeRange]) => {
-      const name = `noto-sans-${script}-${subset.replace(/[[\]]/g, '')}-wght-normal.woff2`;
+      const name = `${family}-${subset.replace(/[[\]]/g, '')}-${weight}-normal.woff2`;
       const ranges = parseRanges(unicodeRange).filter(([, last]) => last >= FIRST_OTHER_LETTER);
       return { name, ranges, subsetOf: OTHER_SCRIPTS, data: loader(`${folder}/files/${name}`) };
     })
@@ -37,7 +37,8 @@ function subsetsOf(script) {
 }
 
 const otherFonts = ['arabic', 'hebrew', 'thai', 'sc', 'jp', 'kr']
-  .flatMap(subsetsOf)
+  .flatMap((script) => subsetsOf(`@fontsource-variable/noto-sans-${script}`, 'wght'))
+  .concat(subsetsOf('@fontsource/noto-emoji', 400))
   .map((font, subsetRank) => ({ ...font, subsetRank }));
 
 /** The font options of the PDF renderer and the stamp painter, which read no system font. */

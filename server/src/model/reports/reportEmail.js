@@ -8,7 +8,7 @@ import { formatDate } from '@proof/domain/time/localTime';
 import { senderOf } from '../../external/mail/compose.js';
 
 function factsOf(report, words) {
-  const { site, crew, checkIn, checkOut, duration, checklist, offset } = report.evidence;
+  const { site, crew, checkIn, checkOut, checklist, offset } = report.evidence;
   const stopText = (stop) =>
     [
       `${whenText(report, stop)} (${offset})`,
@@ -21,14 +21,14 @@ function factsOf(report, words) {
     [words.crew, crew.join(', ')],
     [words.checkIn, stopText(checkIn)],
     [words.checkOut, stopText(checkOut)],
-    [words.duration, duration],
+    [words.duration, report.timeOnSite],
     [words.checklist, checklist.length > 0 && doneCount],
     [words.photos, String(report.photoIds.length)],
   ].filter(([, value]) => value);
 }
 
 // Tables and inline styles, which is all that mail programs agree on.
-function emailHtml(brand, words, { summary, facts, notices, link }) {
+function emailHtml(brand, words, { summary, facts, notices, link, verifyUrl }) {
   const { text, muted, line, caution, cautionTint } = REPORT_COLOURS;
   const branded = `background:${brand.colour};color:${textOn(brand.colour)};font-weight:bold;border-radius:6px`;
   const cell = `padding:8px 0;border-top:1px solid ${line};vertical-align:top`;
@@ -41,6 +41,7 @@ function emailHtml(brand, words, { summary, facts, notices, link }) {
       <table role="presentation" style="width:100%;table-layout:fixed;border-collapse:collapse;font:inherit">${facts.map(factRow)}</table>
       ${notices.map((notice) => markup`<p style="padding:10px;background:${cautionTint};color:${caution}">${notice}</p>`)}
       <p><a href="${link}" style="${branded};display:inline-block;padding:12px 20px;text-decoration:none">${words.email.portal}</a></p>
+      <p style="font-size:13px"><a href="${verifyUrl}" style="color:${muted}">${words.verify}</a></p>
     </div>`.toString();
 }
 
@@ -52,6 +53,7 @@ export function reportEmail({ publicUrl, mailFrom }, { report, bytes }, roundId)
   const summary = words.email.summary(brand.name, evidence.site.name, dateAs('long'));
   const [facts, notices] = [factsOf(report, words), noticeTexts(report)];
   const link = `${publicUrl}/app/visits/${evidence.visitId}`;
+  const verifyUrl = `${publicUrl}/app/verify`;
   return {
     fromName: brand.name,
     messageId: `<${roundId}@${senderOf(mailFrom).address.split('@').at(-1)}>`,
@@ -60,9 +62,10 @@ export function reportEmail({ publicUrl, mailFrom }, { report, bytes }, roundId)
       `${summary} ${words.email.attached}`,
       facts.map(([label, value]) => `${label}: ${value}`).join('\n'),
       ...notices,
-      `${words.email.portal}: ${link}\n`,
+      `${words.email.portal}: ${link}`,
+      `${words.verify}: ${verifyUrl}\n`,
     ].join('\n\n'),
-    html: emailHtml(brand, words, { summary, facts, notices, link }),
+    html: emailHtml(brand, words, { summary, facts, notices, link, verifyUrl }),
     attachments: [{ filename: reportFileName(report), content: bytes, contentType: 'application/pdf' }],
   };
 }

@@ -45,6 +45,18 @@ async function recipientsOf(trx, clientId) {
   return JSON.parse(client.reportEmails);
 }
 
+/** The sender's address is the operator's, so a client's answer is steered to the company's first owner. */
+async function replyAddressOf(db, companyId) {
+  const owner = await db
+    .selectFrom('users')
+    .select('email')
+    .where((eb) => eb.and({ companyId, role: 'owner', active: 1 }))
+    .orderBy('createdAt')
+    .orderBy('id')
+    .executeTakeFirst();
+  return owner?.email;
+}
+
 /** Gives the round's deliveries if some are to be tried now. The visit may have moved on while its PDF was made. */
 async function prepare(deps, pdf, { trx, seq, row, visit, settle }) {
   const now = deps.clock.now();
@@ -106,8 +118,9 @@ export async function sendReport(deps, claim) {
 
   const addresses = (rows) => rows.map(({ recipient }) => recipient);
   const deliverTo = addresses(deliveries.filter(isPending));
+  const replyTo = await replyAddressOf(deps.db.read, claim.companyId);
   const result = await deps.mailer
-    .send({ ...reportEmail(deps.config, pdf, deliveries[0].roundId), to: addresses(deliveries), deliverTo })
+    .send({ ...reportEmail(deps.config, pdf, deliveries[0].roundId), to: addresses(deliveries), deliverTo, replyTo })
     .catch((error) => ({ refused: refusalsOf(error, deliverTo) }));
   await step(deps, claim, (at) => recordOutcome(deps, { deliveries, refused: [], ...result }, at));
 }

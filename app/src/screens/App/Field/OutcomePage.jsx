@@ -6,8 +6,9 @@ import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
 import { faFlag } from '@fortawesome/free-solid-svg-icons/faFlag';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { formatDuration, localTime } from '@proof/domain/time/localTime';
-import { minutesOnSite, stateAt } from '@proof/domain/visit/state';
+import { localTime } from '@proof/domain/time/localTime';
+import { stateAt } from '@proof/domain/visit/state';
+import { timeOnSiteText } from '@proof/domain/visit/timeOnSite';
 import ActionButton from '../../../components/atoms/ActionButton';
 import LabelledRow from '../../../components/molecules/LabelledRow';
 import Notice from '../../../components/molecules/Notice';
@@ -33,6 +34,7 @@ export default function OutcomePage({ visit, standing, attendance, now }) {
   useReportWatch(visit);
   const outcome = standing === 'closed' ? stateAt(visit, now) : standing;
   const { checkIn, checkOut } = attendance ?? {};
+  const timeOnSite = timeOnSiteText({ checkIn, checkOut });
   const fixText = (fix) => `${localTime(fix.at, visit.site.offsets)} · ${presenceText(fix, visit.site)}`;
 
   return (
@@ -56,9 +58,7 @@ export default function OutcomePage({ visit, standing, attendance, now }) {
         <SectionCard icon={faClock} title={t('field.outcome.times')}>
           <LabelledRow label={t('field.outcome.checkIn')} value={fixText(checkIn)} />
           {checkOut && <LabelledRow label={t('field.outcome.checkOut')} value={fixText(checkOut)} />}
-          {checkOut && (
-            <LabelledRow label={t('field.outcome.onSite')} value={formatDuration(minutesOnSite(attendance) ?? 0)} />
-          )}
+          {timeOnSite && <LabelledRow label={t('field.outcome.onSite')} value={timeOnSite} />}
         </SectionCard>
       )}
       {!visit.unsent && (

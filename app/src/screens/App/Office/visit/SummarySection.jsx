@@ -1,7 +1,7 @@
 import { faBuilding } from '@fortawesome/free-solid-svg-icons/faBuilding';
 import { useTranslation } from 'react-i18next';
-import { formatDate, formatDuration } from '@proof/domain/time/localTime';
-import { minutesOnSite } from '@proof/domain/visit/state';
+import { formatDate } from '@proof/domain/time/localTime';
+import { timeOnSiteText } from '@proof/domain/visit/timeOnSite';
 import Cluster from '../../../../components/atoms/Cluster';
 import StateBadge from '../../../../components/atoms/StateBadge';
 import Tag from '../../../../components/atoms/Tag';
@@ -12,13 +12,12 @@ import { hoursText } from '../../../../helpers/visitTimes';
 
 export default function SummarySection({ visit }) {
   const { t, i18n } = useTranslation();
-  const minutes = minutesOnSite(visit);
   const facts = {
     client: visit.clientName,
     address: visit.site.address,
     date: formatDate(visit.date, i18n.language, 'long'),
     time: hoursText(visit),
-    onSite: minutes !== null && formatDuration(minutes),
+    onSite: timeOnSiteText(visit),
     crew: visit.crew.map(({ name }) => name).join(', ') || t('office.visit.nobody'),
     siteNotes: visit.site.notes,
   };

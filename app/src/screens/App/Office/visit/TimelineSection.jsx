@@ -4,8 +4,7 @@ import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { faRightFromBracket } from '@fortawesome/free-solid-svg-icons/faRightFromBracket';
 import { faRightToBracket } from '@fortawesome/free-solid-svg-icons/faRightToBracket';
 import { useTranslation } from 'react-i18next';
-import { formatDuration } from '@proof/domain/time/localTime';
-import { minutesOnSite } from '@proof/domain/visit/state';
+import { timeOnSiteText } from '@proof/domain/visit/timeOnSite';
 import SectionCard from '../../../../components/molecules/SectionCard';
 import { tones } from '../../../../core/theme';
 import { visitTimeline } from '../../../../helpers/visitTimeline';
@@ -13,6 +12,7 @@ import { momentText } from '../../../../helpers/visitTimes';
 import Entry from './Entry';
 
 const LOOKS = {
+  missed: { icon: faClock, tone: tones.danger },
   due: { icon: faCalendarDay, tone: tones.neutral },
   checkIn: { icon: faRightToBracket, tone: tones.success },
   checkOut: { icon: faRightFromBracket, tone: tones.success },
@@ -26,11 +26,11 @@ export default function TimelineSection({ visit }) {
 
   function linesOf({ kind, at, receivedAt, attendance }) {
     if (!attendance) return [moment(at)];
-    const minutes = kind === 'checkOut' ? minutesOnSite(attendance) : null;
+    const duration = kind === 'checkOut' && timeOnSiteText(attendance);
     return [
       t('office.timeline.phoneTime', { moment: moment(at) }),
       t('office.timeline.serverTime', { moment: moment(receivedAt) }),
-      minutes !== null && t('office.timeline.stayed', { duration: formatDuration(minutes) }),
+      duration && t('office.timeline.stayed', { duration }),
     ];
   }
 
@@ -38,7 +38,7 @@ export default function TimelineSection({ visit }) {
     <SectionCard title={t('office.timeline.title')} icon={faClock}>
       {visitTimeline(visit).map((event) => (
         <Entry
-          key={`${event.kind} ${event.attendance?.userId}`}
+          key={`${event.kind} ${event.attendance?.userId ?? event.at}`}
           {...LOOKS[event.kind]}
           title={t(`office.timeline.${event.kind}`, { name: event.attendance?.name })}
           lines={linesOf(event)}
