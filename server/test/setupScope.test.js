@@ -36,6 +36,17 @@ const assign = (owner, site, crew) =>
     crewIds: [crew.id],
   });
 
+test('a limited manager sees the "New site here" of their own crew, and the visit there', async () => {
+  const { owner, westTeam, crew, manager } = await twoTeams();
+  const westManager = await addMember(server, owner, { role: 'manager', managesTeamIds: [westTeam.id] });
+  const site = await crew.post('/sites', { id: randomUUID(), name: 'Back lot', ...PLAZA });
+  const checkIn = { at: server.clock.now().toISOString(), ...PLAZA, accuracyM: 10 };
+  const visit = await crew.put(`/visits/${randomUUID()}`, { adHoc: true, siteId: site.id, checkIn });
+  assert.equal((await manager.get('/attention')).items[0].site.id, site.id);
+  assert.equal((await manager.get(`/visits/${visit.id}`)).state, 'in_progress');
+  await refused(westManager.send('GET', `/visits/${visit.id}`), 404, 'not_found');
+});
+
 test("crew read a site's notes through their team or an assigned visit, never through a Quick Check-In", async () => {
   const { owner, west, crew } = await twoTeams();
   const checkIn = { at: server.clock.now().toISOString(), ...PLAZA, accuracyM: 10 };

@@ -27,7 +27,8 @@ function repeatableSites(db, actor, body) {
 }
 
 async function storeSite(deps, trx, seq, actor, body) {
-  let teamIds = actor.managesTeamIds ?? [];
+  // A crew member's site joins their teams, so that their own manager sees it and the visit there.
+  let teamIds = actor.isOffice ? (actor.managesTeamIds ?? []) : actor.teamIds;
   if (!isSiteHere(body)) {
     await findIn(visibleClients(trx, actor), body.clientId, 'clientId');
     teamIds = await checkedTeamIds(trx, actor, body.teamIds?.length > 0 ? body.teamIds : teamIds);
