@@ -10,3 +10,5 @@ export const mayChange = (user, { role }) => role !== 'owner' || user.role === '
 
 /** A manager who is limited to some teams. */
 export const isLimited = (user) => user.role === 'manager' && Array.isArray(user.managesTeamIds);
+
+export const seesWholeCompany = (user) => isManager(user) && !isLimited(user);

@@ -1,6 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
-import { useQueryState, useStoredOptions } from './useStoredQuery';
+import { useQueryState } from './useQueryState';
+import { useStoredOptions } from './useStoredOptions';
 
 const firstPage = ({ pages }) => ({ pages: pages.slice(0, 1), pageParams: [null] });
 

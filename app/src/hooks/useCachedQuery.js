@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { useQueryState, useStoredOptions } from './useStoredQuery';
+import { useQueryState } from './useQueryState';
+import { useStoredOptions } from './useStoredOptions';
 
 const whole = (data) => data;
 

@@ -51,7 +51,7 @@ export default function TopBar({ options, navigation, topLevel, hasMenu }) {
           >
             {portalHome ? company.name : options.title}
           </Text>
-          {options.headerRight?.({ tintColor: palette.white })}
+
           {portalHome && button(faCircleUser, t('setup.account.title'), () => navigation.navigate('Account'))}
         </View>
       </View>

@@ -6,6 +6,7 @@ import DiscardDialog from './DiscardDialog';
 import FormOutcome from './FormOutcome';
 import FormRoot from './FormRoot';
 import LeaveGuard from './LeaveGuard';
+import SubmitButton from './SubmitButton';
 
 /** Cancel closes it at once. The Back button and the Escape key are pressed by habit, so they ask first. */
 export default function FormDialog({ title, onDismiss, children, onSaved, submitLabel, submitKind, ...form }) {
@@ -21,12 +22,7 @@ export default function FormDialog({ title, onDismiss, children, onSaved, submit
           actions={
             <>
               <ActionButton kind="plain" label={t('common.cancel')} onPress={() => onDismiss()} />
-              <ActionButton
-                kind={submitKind}
-                label={submitLabel ?? t('common.save')}
-                loading={formik.isSubmitting}
-                onPress={formik.submitForm}
-              />
+              <SubmitButton kind={submitKind} label={submitLabel} />
             </>
           }
         >

@@ -3,7 +3,7 @@ import { Text } from 'react-native-paper';
 import ActionButton from '../atoms/ActionButton';
 import DialogBox from './DialogBox';
 
-export default function ConfirmDialog({ title, message, confirmLabel, cancelLabel, danger, onAnswer }) {
+export default function ConfirmDialog({ title, message, confirmLabel, cancelLabel, danger, onAnswer, children }) {
   const { t } = useTranslation();
   return (
     <DialogBox
@@ -17,6 +17,7 @@ export default function ConfirmDialog({ title, message, confirmLabel, cancelLabe
       }
     >
       {Boolean(message) && <Text variant="bodyLarge">{message}</Text>}
+      {children}
     </DialogBox>
   );
 }

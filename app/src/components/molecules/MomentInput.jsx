@@ -4,10 +4,9 @@ import { faCalendarDay } from '@fortawesome/free-solid-svg-icons/faCalendarDay';
 import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
 import { formatDate } from '@proof/domain/time/localTime';
 import MomentPicker from '../../services/device/views/MomentPicker';
-import ActionButton from '../atoms/ActionButton';
 import FieldNote from '../atoms/FieldNote';
 import PickerField from '../atoms/PickerField';
-import DialogBox from './DialogBox';
+import ConfirmDialog from './ConfirmDialog';
 
 const ICONS = { date: faCalendarDay, time: faClock };
 
@@ -19,18 +18,9 @@ export default function MomentInput({ mode, label, value, onChange, error, hint 
 
   const renderField = (open) => <PickerField {...{ label, text, invalid }} icon={ICONS[mode]} onPress={open} />;
   const renderDialog = ({ wheel, accept, dismiss }) => (
-    <DialogBox
-      title={label}
-      onDismiss={dismiss}
-      actions={
-        <>
-          <ActionButton kind="plain" label={t('common.cancel')} onPress={dismiss} />
-          <ActionButton label={t('common.done')} onPress={accept} />
-        </>
-      }
-    >
+    <ConfirmDialog title={label} confirmLabel={t('common.done')} onAnswer={(done) => (done ? accept() : dismiss())}>
       {wheel}
-    </DialogBox>
+    </ConfirmDialog>
   );
 
   return (

@@ -1,7 +1,7 @@
 import { faNoteSticky } from '@fortawesome/free-solid-svg-icons/faNoteSticky';
 import { useTranslation } from 'react-i18next';
 import { momentText } from '../../helpers/visitTimes';
-import LabelledRow from '../molecules/LabelledRow';
+import FactRows from '../molecules/FactRows';
 import Notice from '../molecules/Notice';
 
 /** What a crew needs to find a site and get in. */
@@ -16,11 +16,7 @@ export default function VisitBriefing({ visit: { site, clientName, scheduledAt, 
   };
   return (
     <>
-      {Object.entries(facts)
-        .filter(([, value]) => value)
-        .map(([fact, value]) => (
-          <LabelledRow key={fact} label={t(`field.briefing.${fact}`)} value={value} />
-        ))}
+      <FactRows labelsKey="field.briefing" facts={facts} />
       {Boolean(site.notes) && <Notice icon={faNoteSticky} title={t('field.briefing.notes')} message={site.notes} />}
     </>
   );

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { distanceM } from '@proof/domain/geo/distance';
 import { indexSites, searchSites, nearestFirst, withinRadius } from '@proof/domain/site/sitePicker';
-import { useFieldSites } from '../useFieldSites';
+import { useFieldSites } from './useFieldSites';
 
 const DRIFT_M = 25;
 

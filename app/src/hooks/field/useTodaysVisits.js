@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { earliestFirst, stateAt } from '@proof/domain/visit/state';
 import { standingOn, visitInProgress } from '@proof/domain/visit/standing';
 import { todaysVisits } from '@proof/domain/visit/today';
-import { useFieldVisits } from '../useFieldVisits';
+import { useFieldVisits } from './useFieldVisits';
 import { useSession } from '../useSession';
 import { useNow } from './useNow';
 

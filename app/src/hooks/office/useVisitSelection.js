@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { toggled } from '../../helpers/toggled';
 import { visitsApi } from '../../services/api/visits';
 import { useToast } from '../useToast';
 
@@ -27,7 +28,7 @@ export function useVisitSelection(filters) {
     ids: picked.ids,
     addDay,
     start: () => update((ids) => ids),
-    toggle: (id) => update((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id])),
+    toggle: (id) => update((ids) => toggled(ids, id)),
     stop: () => setPicked(NOTHING),
   };
 }

@@ -1,13 +1,14 @@
+import { createSignal } from '../signal';
 import { bearer, createHttp } from './createHttp';
 
-const failureListeners = new Set();
+const failures = createSignal();
 let sessionToken = null;
 
 /** Calls the server as whoever is signed in, unless a request brings its own `baseURL` and `Authorization`. */
 export const http = createHttp({
   onFailure(failure, request) {
     const ownToken = sessionToken && request?.headers.Authorization === authHeaders().Authorization;
-    if (ownToken) failureListeners.forEach((listener) => listener(failure));
+    if (ownToken) failures.emit(failure);
   },
 });
 
@@ -24,10 +25,7 @@ export function connect({ serverUrl, token }) {
 }
 
 /** Tells the listener of each call that fails under the session's own token. Returns the way to stop. */
-export function watchFailures(listener) {
-  failureListeners.add(listener);
-  return () => failureListeners.delete(listener);
-}
+export const watchFailures = failures.subscribe;
 
 export const serverAddress = (path) => `${http.defaults.baseURL}${path}`;
 export const authHeaders = () => bearer(sessionToken);

@@ -1,6 +1,7 @@
 import { accountsApi } from '../api/accounts';
 import { connect, watchFailures } from '../api/http';
 import { vault } from '../device/vault';
+import { createSignal } from '../signal';
 import { restoreLanguage } from './language';
 import { loadSession, storeConnection, storeProfile } from './storedSession';
 
@@ -22,13 +23,13 @@ async function fetchMe(connection) {
  * `startError` is why the stored session could not be opened.
  */
 export function createSession() {
-  const listeners = new Set();
+  const changed = createSignal();
   let state = {};
 
   function publish(changes) {
     state = { ...state, ...changes };
     connect(state);
-    listeners.forEach((listener) => listener());
+    changed.emit();
   }
 
   async function enter({ serverUrl, token }, flags) {
@@ -89,10 +90,7 @@ export function createSession() {
 
   return {
     state: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: changed.subscribe,
 
     /** Opens the stored session and follows it. Returns the way to stop. */
     start() {

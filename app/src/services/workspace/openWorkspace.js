@@ -5,7 +5,7 @@ import { createExchange } from './exchange.js';
 import { openStores } from './openStores.js';
 import { photoActions } from './photoActions.js';
 import { createRecorder } from './recorder.js';
-import { createSignal } from './signal.js';
+import { createSignal } from '../signal';
 import { createView } from './view.js';
 import { visitActions } from './visitActions.js';
 import { createVisitSync } from './visitSync.js';

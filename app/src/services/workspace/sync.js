@@ -1,7 +1,6 @@
+import { seesWholeCompany } from '../../data/roles';
 import { isUnsent } from '../outbox/items.js';
-import { tidySent } from './tidy.js';
-
-const seesWholeCompany = (user) => user.role === 'owner' || (user.role === 'manager' && !user.managesTeamIds);
+import { clearSent } from './clearSent';
 
 /** What, if it changes, may have put something out of this person's reach. */
 const accessOf = ({ user, company }) =>
@@ -41,7 +40,7 @@ export function createSync({ isClosed, forgetScreens, report, ...parts }) {
     await forgetScreens();
     await forgetFieldCopy();
     await cursors.update(() => null);
-    await tidySent(sentSoFar(), { queue, copies });
+    await clearSent(sentSoFar(), { queue, copies });
   }
 
   async function pull() {
@@ -61,7 +60,7 @@ export function createSync({ isClosed, forgetScreens, report, ...parts }) {
     report.me(me);
     await (me.user.role === 'client' ? forgetFieldCopy() : visitSync.pull());
     await watchScope(me);
-    await tidySent(sent, { queue, copies });
+    await clearSent(sent, { queue, copies });
     if (me.user.role !== 'client') await setup.apply(await api.setupChanges((await setup.load())?.since));
   }
 

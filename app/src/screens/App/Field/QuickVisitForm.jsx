@@ -8,7 +8,7 @@ import SelectField from '../../../components/form/SelectField';
 import Page from '../../../components/molecules/Page';
 import { asOptions } from '../../../helpers/asOptions';
 import { useOpenVisit } from '../../../hooks/field/useOpenVisit';
-import { useFieldTemplates } from '../../../hooks/useFieldTemplates';
+import { useFieldTemplates } from '../../../hooks/field/useFieldTemplates';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import PresenceDialog from './PresenceDialog';
 

@@ -7,7 +7,7 @@ import RowCard from '../../../components/molecules/RowCard';
 import VisitCard from '../../../components/organisms/VisitCard';
 import { useOpenVisit } from '../../../hooks/field/useOpenVisit';
 import { useTodaysVisits } from '../../../hooks/field/useTodaysVisits';
-import { useFieldSites } from '../../../hooks/useFieldSites';
+import { useFieldSites } from '../../../hooks/field/useFieldSites';
 import QuickVisitForm from './QuickVisitForm';
 
 /** An unscheduled visit to a known site. Today's scheduled visits there are offered first. */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { distanceM, formatDistance, hasPosition } from '@proof/domain/geo/distance';
 import { describePosition, formatMoment } from '@proof/domain/stamp/stampText';
 import ActionButton from '../../../components/atoms/ActionButton';
-import LabelledRow from '../../../components/molecules/LabelledRow';
+import FactRows from '../../../components/molecules/FactRows';
 import Checksum from '../../../components/photos/Checksum';
 import { space } from '../../../core/theme';
 import { isManager } from '../../../data/roles';
@@ -34,11 +34,7 @@ export default function PhotoFacts({ photo, visit }) {
 
   return (
     <View style={styles.facts}>
-      {Object.entries(facts)
-        .filter(([, value]) => value)
-        .map(([name, value]) => (
-          <LabelledRow key={name} label={t(`photos.facts.${name}`)} value={value} />
-        ))}
+      <FactRows labelsKey="photos.facts" facts={facts} />
       {photo.sha256 && <Checksum value={photo.sha256} />}
       {photo.receivedAt && (
         <ActionButton kind="secondary" label={t('photos.verify.title')} onPress={() => navigation.navigate('Verify')} />

@@ -8,8 +8,8 @@ import { regionAround } from '../../../helpers/mapRegion';
 // The map reports no error when its tiles cannot be had; it only stays grey.
 const TILES_DEADLINE_MS = 10_000;
 
-/** A still map of the pins, with a circle of `radiusM` round the first. Where no map can be shown, `fallback` is. */
-export default function SiteMap({ pins, radiusM, fallback }) {
+/** A still map of the pins, with a circle of `radiusM` round the first. Where no map can be shown, it draws nothing. */
+export default function SiteMap({ pins, radiusM }) {
   // Google's map crashes the app when it is mounted without a key.
   const [tiles, setTiles] = useState(Constants.expoConfig.extra.hasMapKey ? 'loading' : 'unavailable');
   const onMapLoaded = useCallback(() => setTiles('loaded'), []);
@@ -20,7 +20,7 @@ export default function SiteMap({ pins, radiusM, fallback }) {
     return () => clearTimeout(deadline);
   }, [tiles]);
 
-  if (tiles === 'unavailable') return fallback;
+  if (tiles === 'unavailable') return null;
   const points = pins.map(({ lat, lng }) => ({ latitude: lat, longitude: lng }));
   return (
     <View style={styles.frame} pointerEvents="none">

@@ -1,4 +1,4 @@
-// react-native-maps has no browser build, so a page always gives the position in words.
-export default function SiteMap({ fallback }) {
-  return fallback;
+// react-native-maps has no browser build. Screens give every position in words as well.
+export default function SiteMap() {
+  return null;
 }

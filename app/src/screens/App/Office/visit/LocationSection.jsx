@@ -30,12 +30,7 @@ export default function LocationSection({ visit, manages }) {
 
   return (
     <SectionCard title={t('office.location.title')} icon={faLocationDot}>
-      {/* The entries below give every pin in words, so nothing need stand in for a missing map. */}
-      <PinMap
-        pins={[{ ...site, label: site.name }, ...fixes.filter(hasPosition)]}
-        radiusM={site.radiusM}
-        fallback={null}
-      />
+      <PinMap pins={[{ ...site, label: site.name }, ...fixes.filter(hasPosition)]} radiusM={site.radiusM} />
       <Entry
         icon={faLocationDot}
         tone={tones.neutral}

@@ -4,29 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
 import ColorPicker, { HueSlider, Panel1 } from 'reanimated-color-picker';
 import { textOn } from '@proof/domain/colour';
-import ActionButton from '../../../../components/atoms/ActionButton';
-import DialogBox from '../../../../components/molecules/DialogBox';
+import ConfirmDialog from '../../../../components/molecules/ConfirmDialog';
 import { radius, space } from '../../../../core/theme';
 import { layout } from '../../../../styles/layout';
 
 export default function ColourDialog({ colour, onPick, onClose }) {
   const { t } = useTranslation();
   const [draft, setDraft] = useState(colour);
-  const accept = () => {
-    onPick(draft);
+  const answer = (done) => {
+    if (done) onPick(draft);
     onClose();
   };
   return (
-    <DialogBox
-      title={t('setup.company.colour')}
-      onDismiss={onClose}
-      actions={
-        <>
-          <ActionButton kind="plain" label={t('common.cancel')} onPress={onClose} />
-          <ActionButton label={t('common.done')} onPress={accept} />
-        </>
-      }
-    >
+    <ConfirmDialog title={t('setup.company.colour')} confirmLabel={t('common.done')} onAnswer={answer}>
       <Text
         variant="titleMedium"
         style={[layout.bold, styles.sample, { backgroundColor: draft, color: textOn(draft) }]}
@@ -47,7 +37,7 @@ export default function ColourDialog({ colour, onPick, onClose }) {
           <HueSlider style={styles.rounded} />
         </ColorPicker>
       </View>
-    </DialogBox>
+    </ConfirmDialog>
   );
 }
 

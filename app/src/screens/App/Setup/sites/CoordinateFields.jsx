@@ -38,9 +38,7 @@ export default function CoordinateFields({ onType }) {
         </View>
         <FieldNote hint={t('setup.place.coordinatesHint')} />
       </View>
-      {pin && (
-        <PinMap pins={[{ lat: pin.lat, lng: pin.lng, label: values.name }]} radiusM={pin.radiusM} fallback={null} />
-      )}
+      {pin && <PinMap pins={[{ lat: pin.lat, lng: pin.lng, label: values.name }]} radiusM={pin.radiusM} />}
     </>
   );
 }

@@ -1,6 +1,6 @@
-import { usePull } from './usePull';
-import { useWorkspace } from './useWorkspace';
-import { useWorkspaceValue } from './useWorkspaceValue';
+import { usePull } from '../usePull';
+import { useWorkspace } from '../useWorkspace';
+import { useWorkspaceValue } from '../useWorkspaceValue';
 
 /** `read()` from the device's copy, as a screen's query. Until `isThere()`, it is waiting for the first sync. */
 export function useLocalCopy(read, isThere) {

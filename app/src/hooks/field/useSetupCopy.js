@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useLocalCopy } from './useLocalCopy';
-import { useWorkspace } from './useWorkspace';
+import { useWorkspace } from '../useWorkspace';
 
 const NONE = [];
 

@@ -4,7 +4,7 @@ import { isUnsent } from '../outbox/items.js';
  * Clears items that were sent before the sync that just ended, and which the visit's copy therefore shows by itself.
  * A photo's files stay until the report has gone. Nothing unsent is ever touched.
  */
-export async function tidySent(sentBefore, { queue, copies }) {
+export async function clearSent(sentBefore, { queue, copies }) {
   function isStillUseful(item) {
     const visit = copies.get(item.visitId)?.visit;
     const visitHasUnsent = queue.lane(item.visitId).some(isUnsent);

@@ -1,5 +1,5 @@
 import { useLocalCopy } from './useLocalCopy';
-import { useWorkspace } from './useWorkspace';
+import { useWorkspace } from '../useWorkspace';
 
 /** This person's open visits and those from yesterday to a week on, with their unsent work applied. */
 export function useFieldVisits() {

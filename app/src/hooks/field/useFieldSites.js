@@ -1,4 +1,4 @@
 import { useSetupCopy } from './useSetupCopy';
-import { useWorkspace } from './useWorkspace';
+import { useWorkspace } from '../useWorkspace';
 
 export const useFieldSites = () => useSetupCopy(useWorkspace().fieldWork.sites);
