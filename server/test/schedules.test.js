@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { at, everyVisit, firmsOnOneServer, fix, put, read } from './support/fieldDay.js';
+import { at, everyVisit, firmsOnOneServer, fix, put, read, wholeJob } from './support/fieldDay.js';
 import { addSite, addTeam } from './support/records.js';
 import { refused } from './support/refused.js';
 
@@ -143,6 +143,19 @@ test('a move to another time keeps the gaps over midnight, keeps a miss on recor
       ['05T22:00', 'scheduled', [at(0)]],
     ],
   );
+});
+
+test('a visit that was moved while an offline phone did it is listed on the day that it was done', async () => {
+  const { owner, ana, plan, goTo } = await openFirm();
+  const [visit, pastMidnight] = [await plan(), await plan({ scheduledAt: at(970) })];
+  goTo(300);
+  await bulk(owner, [visit], { action: 'move', date: '2030-03-11' });
+  await put(ana, visit, wholeJob(visit, 5, 50));
+  goTo(955);
+  await put(ana, pastMidnight, { checkIn: fix(955) });
+  const listed = await everyVisit(owner, 'to=2030-03-05');
+  assert.deepEqual(datesOf(listed), ['2030-03-04', '2030-03-05']);
+  assert.equal((await owner.get('/dashboard?from=2030-03-04&to=2030-03-04')).completed, 1);
 });
 
 test('a stand-in takes one member’s place in a team, until they are taken off the visit', async () => {

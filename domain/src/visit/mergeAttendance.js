@@ -1,10 +1,11 @@
 import { hasPosition } from '../geo/distance.js';
 import { localDate, millis } from '../time/localTime.js';
 import { missingForCheckOut } from './checkOutGate.js';
-import { arrivesLate, flagIf } from './flags.js';
+import { arrivesLate, clockDisagrees, flagIf } from './flags.js';
 import { asKnown } from './mergeTick.js';
 import { WorkRefusal } from './refusal.js';
 import { acceptsWorkAt, attendanceOf, departureOf } from './standing.js';
+import { LOOK_AHEAD } from './state.js';
 import { isValidReason, judgeFix } from './verdict.js';
 import { isHiddenPhoto, listedAtCheckOuts } from './visitPhotos.js';
 
@@ -56,6 +57,14 @@ function withFixFlags(visit, fix, unverifiedFlag) {
 const unawareOfCompletion = (visit, sent, { now, seen }) =>
   seen ? seen.visitVersion < visit.version : arrivesLate(sent.at, now);
 
+/** A visit is listed on the day of its check-in if it had no plan, or was done before it was due on anyone's Today. */
+function dayOf(visit, { at }, { deviceTime, now }) {
+  const date = localDate(at, visit.site.offsets);
+  if (!visit.scheduledAt || visit.startedEarly) return { date };
+  const isEarly = date < visit.date && millis(visit.scheduledAt) - millis(at) > LOOK_AHEAD;
+  return isEarly && !clockDisagrees({ deviceTime, now }) && { date, startedEarly: true };
+}
+
 export function mergeCheckIn(visit, sent, context) {
   const { user, released } = context;
   const own = attendanceOf(visit, user.id);
@@ -70,7 +79,7 @@ export function mergeCheckIn(visit, sent, context) {
   const started = {
     ...withAttendance(visit, context, { checkIn: fix }),
     ...(isEarliest && { checkIn: fix }),
-    ...(isEarliest && !visit.scheduledAt && { date: localDate(fix.at, visit.site.offsets) }),
+    ...(isEarliest && dayOf(visit, fix, context)),
     ...(joins && { crewIds: [...visit.crewIds, user.id], crew: [...visit.crew, { id: user.id, name: user.name }] }),
   };
   return withFixFlags(started, fix, 'check_in_unverified');

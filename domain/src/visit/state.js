@@ -2,6 +2,7 @@ import { HOUR, MINUTE, millis } from '../time/localTime.js';
 
 export const VISIT_STATES = ['scheduled', 'in_progress', 'completed', 'missed', 'cancelled'];
 export const MISSED_AFTER = 4 * HOUR;
+export const LOOK_AHEAD = 12 * HOUR;
 
 export const isOverdue = (scheduledAt, instant) =>
   Boolean(scheduledAt) && millis(instant) - millis(scheduledAt) > MISSED_AFTER;
@@ -13,7 +14,8 @@ export const stateAt = (visit, now) =>
 export const isOpen = (visit) => visit.state === 'scheduled' || visit.state === 'in_progress';
 
 /** The instant that a visit is listed under. */
-export const visitTime = (visit) => visit.scheduledAt ?? visit.checkIn?.at ?? visit.createdAt;
+export const visitTime = ({ scheduledAt, startedEarly, checkIn, createdAt }) =>
+  startedEarly ? checkIn.at : (scheduledAt ?? checkIn?.at ?? createdAt);
 
 export const earliestFirst = (first, second) => millis(visitTime(first)) - millis(visitTime(second));
 

@@ -1,8 +1,6 @@
-import { HOUR, addDaysToDate, localDate, millis } from '../time/localTime.js';
+import { addDaysToDate, localDate, millis } from '../time/localTime.js';
 import { standingOn } from './standing.js';
-import { earliestFirst, stateAt, visitTime } from './state.js';
-
-const LOOK_AHEAD = 12 * HOUR;
+import { LOOK_AHEAD, earliestFirst, stateAt, visitTime } from './state.js';
 
 function belongsToToday(visit, { now, userId }) {
   const today = localDate(now, visit.site.offsets);
