@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eventually } from '../server/test/support/eventually.js';
 import { readPdf } from '../server/test/support/readPdf.js';
-import { shootBeforeAndAfter } from './support/crewSteps.js';
+import { checkIn, shootBeforeAndAfter } from './support/crewSteps.js';
 import { northOf } from './support/fieldSteps.js';
 import { createFirm } from './support/firm.js';
 import { stageForTests } from './support/stage.js';
@@ -22,12 +22,6 @@ async function startShift(t, { metresAway = 40, plan = {}, ...options } = {}) {
       return holds(stored) && stored;
     });
   return { firm, crew, visit, page, storedOnce };
-}
-
-async function checkIn(page) {
-  await press(page, 'North Plaza');
-  await press(page, 'Check in');
-  await see(page, /^Checked in at/);
 }
 
 test('acceptance 2: the site picker searches addresses, and puts the nearest site first', async (t) => {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '@proof/domain/time/localTime';
 import { eventually } from '../server/test/support/eventually.js';
-import { shootBeforeAndAfter } from './support/crewSteps.js';
+import { checkIn, shootBeforeAndAfter } from './support/crewSteps.js';
 import { northOf } from './support/fieldSteps.js';
 import { createFirm } from './support/firm.js';
 import { stageForTests } from './support/stage.js';
@@ -20,12 +20,6 @@ async function readyForOffline(t, prepare) {
   await see(page, 'North Plaza');
   await page.waitForFunction(() => navigator.serviceWorker.controller);
   return { firm, visit, page, context: page.context(), stored: () => firm.owner.get(`/visits/${visit.id}`) };
-}
-
-async function checkIn(page) {
-  await press(page, 'North Plaza');
-  await press(page, 'Check in');
-  await see(page, /^Checked in at/);
 }
 
 test('a cold start with no network shows the coming week with its notes, and "New site here" works', async (t) => {

@@ -1,5 +1,12 @@
 import { press, see } from './steps.js';
 
+/** From Today, at North Plaza. */
+export async function checkIn(page) {
+  await press(page, 'North Plaza');
+  await press(page, 'Check in');
+  await see(page, /^Checked in at/);
+}
+
 /** From Visit run's Photos tab, through the camera, and back. */
 export async function shootBeforeAndAfter(page, { afters = 1 } = {}) {
   await press(page, 'Take before photos');
