@@ -18,7 +18,6 @@ const SHIPPED_UNCOMPILED = [
   '@react-navigation',
   'standard-navigation',
   '@shopify/flash-list',
-  '@fortawesome/react-native-fontawesome',
   'reanimated-color-picker',
   'p-timeout',
 ];
