@@ -39,38 +39,14 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radius = { control: 6, card: 10, pill: 999 };
 export const size = { target: 48, topBar: 56, content: 760, wideScreen: 1024 };
 
+// Paper's text and ripple read `onSurface`. Our own controls read the other two.
 export const theme = {
   ...MD3LightTheme,
-  // Paper multiplies this by five for buttons, so they set `radius.control` themselves.
-  roundness: 3,
   colors: {
     ...MD3LightTheme.colors,
     primary: palette.navy,
-    onPrimary: palette.white,
     primaryContainer: tones.primary.tint,
-    onPrimaryContainer: palette.navy,
-    secondary: palette.slate,
-    secondaryContainer: tones.primary.tint,
-    onSecondaryContainer: palette.navy,
-    error: tones.danger.strong,
-    errorContainer: tones.danger.tint,
-    background: palette.page,
-    onBackground: palette.ink,
-    surface: palette.white,
     onSurface: palette.ink,
-    surfaceVariant: tones.neutral.tint,
-    onSurfaceVariant: palette.slate,
-    outline: palette.outline,
-    outlineVariant: palette.line,
-    backdrop: palette.scrim,
-    elevation: {
-      level0: palette.clear,
-      level1: palette.white,
-      level2: palette.white,
-      level3: palette.white,
-      level4: palette.white,
-      level5: palette.white,
-    },
   },
 };
 

@@ -18,5 +18,5 @@ export function useCachedPages(key, fetchPage, options = {}) {
   const loadMore = useCallback(() => {
     if (hasNextPage && !isFetchingNextPage) fetchNextPage();
   }, [hasNextPage, isFetchingNextPage, fetchNextPage]);
-  return { items, loadMore, hasMore: hasNextPage, loadingMore: isFetchingNextPage, ...useQueryState(query) };
+  return { items, loadMore, ...useQueryState(query) };
 }

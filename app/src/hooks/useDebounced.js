@@ -1,10 +1,12 @@
 import { useEffect, useState } from 'react';
 
-export function useDebounced(value, delayMs = 250) {
+const DELAY_MS = 250;
+
+export function useDebounced(value) {
   const [settled, setSettled] = useState(value);
   useEffect(() => {
-    const timer = setTimeout(() => setSettled(value), delayMs);
+    const timer = setTimeout(() => setSettled(value), DELAY_MS);
     return () => clearTimeout(timer);
-  }, [value, delayMs]);
+  }, [value]);
   return settled;
 }

@@ -14,9 +14,9 @@ const details = record({
   endDate: date().nullable(),
 });
 
-export const schedulePatchSchema = details.partial();
+export const scheduleChanges = details.partial();
 
-export const scheduleSchema = details.shape({
+export const newSchedule = details.shape({
   id: id(),
   weekdays: details.fields.weekdays.when('repeat', { is: 'weekly', then: (weekdays) => weekdays.required().min(1) }),
   endDate: dateFrom('startDate').nullable(),
@@ -27,4 +27,4 @@ export const scheduleSchema = details.shape({
   }),
 });
 
-export const scheduleQuerySchema = record({ ...pageFields, siteId: id(), teamId: id() });
+export const scheduleFilters = record({ ...pageFields, siteId: id(), teamId: id() });

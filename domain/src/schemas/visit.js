@@ -23,9 +23,9 @@ import {
 } from './fields.js';
 import { LONGEST } from './lengths.js';
 
-export const MOST_ON_A_VISIT = { people: 100, teams: 20, photos: 2000, ticks: 20 * MOST_CHECKLIST_ITEMS };
+const MOST_ON_A_VISIT = { people: 100, teams: 20, photos: 2000, ticks: 20 * MOST_CHECKLIST_ITEMS };
 export const MOST_IN_A_BULK_CHANGE = 500;
-export const DASHBOARD_FIGURES = ['scheduled', 'completed', 'adHocCompleted', 'missed', 'flaggedCheckIns'];
+const DASHBOARD_FIGURES = ['scheduled', 'completed', 'adHocCompleted', 'missed', 'flaggedCheckIns'];
 
 export const assignmentFields = { crewIds: idList(MOST_ON_A_VISIT.people), teamIds: idList(MOST_ON_A_VISIT.teams) };
 
@@ -54,7 +54,7 @@ const tick = record({
   photoIds: idList(MOST_ON_A_VISIT.photos),
 });
 
-export const visitWriteSchema = record({
+export const visitWrite = record({
   siteId: id(),
   scheduledAt: instant(),
   templateId: id().nullable(),
@@ -88,30 +88,27 @@ export const dateFrom = (earlier) =>
 
 const rangeFields = { from: date(), to: dateFrom('from'), siteId: id(), clientId: id(), teamId: id(), crewId: id() };
 
-export const dashboardQuerySchema = record(rangeFields);
+export const dashboardFilters = record(rangeFields);
 
-export const visitFilterSchema = record({
+export const visitFilters = record({
   ...rangeFields,
   scheduleId: id(),
   state: formatted('not_a_state', (value) => value.split(',').every((state) => VISIT_STATES.includes(state))),
   flag: choice(VISIT_FLAGS),
   figure: choice(DASHBOARD_FIGURES),
   open: textFlag(),
-});
-
-export const visitQuerySchema = visitFilterSchema.shape({
   ...pageFields,
   order: choice(['asc', 'desc']),
   since: text(4000),
 });
 
-export const reopenSchema = record({ id: id(), ...assignmentFields });
+export const reopenRequest = record({ id: id(), ...assignmentFields });
 
 export const standInSchema = record({ absentId: id().required(), standInId: id().required() });
 
 const ofStandIn = () => id().when('action', { is: 'standIn', then: (person) => person.required() });
 
-export const bulkChangeSchema = record({
+export const bulkChange = record({
   ids: idList(MOST_IN_A_BULK_CHANGE).required().min(1),
   action: choice(['reassign', 'move', 'standIn', 'cancel']).required(),
   teamIds: assignmentFields.teamIds,

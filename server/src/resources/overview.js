@@ -1,4 +1,4 @@
-import { dashboardQuerySchema } from '@proof/domain/schemas/visit';
+import { dashboardFilters } from '@proof/domain/schemas/visit';
 import { readAttention } from '../model/overview/attention.js';
 import { readDashboard } from '../model/overview/dashboard.js';
 
@@ -8,7 +8,7 @@ export const routes = [
     url: '/dashboard',
     access: 'office',
     summary: 'Figures for a range of days',
-    query: dashboardQuerySchema,
+    query: dashboardFilters,
     handler: ({ deps, actor, query }) => readDashboard(deps, actor, query),
   },
   {

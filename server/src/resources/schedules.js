@@ -1,4 +1,4 @@
-import { schedulePatchSchema, scheduleQuerySchema, scheduleSchema } from '@proof/domain/schemas/schedule';
+import { scheduleChanges, scheduleFilters, newSchedule } from '@proof/domain/schemas/schedule';
 import { collection } from '../http/collection.js';
 import {
   changeSchedule,
@@ -9,9 +9,9 @@ import {
 } from '../model/schedules/schedules.js';
 
 export const routes = collection('/schedules', ['a schedule', 'schedules'], {
-  list: { access: 'office', query: scheduleQuerySchema, act: listSchedules },
+  list: { access: 'office', query: scheduleFilters, act: listSchedules },
   read: { access: 'office', act: readSchedule },
-  create: { access: 'office', body: scheduleSchema, act: createSchedule },
-  change: { access: 'office', body: schedulePatchSchema, act: changeSchedule },
+  create: { access: 'office', body: newSchedule, act: createSchedule },
+  change: { access: 'office', body: scheduleChanges, act: changeSchedule },
   remove: { access: 'office', act: deleteSchedule },
 });

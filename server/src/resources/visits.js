@@ -1,10 +1,4 @@
-import {
-  bulkChangeSchema,
-  reopenSchema,
-  standInSchema,
-  visitQuerySchema,
-  visitWriteSchema,
-} from '@proof/domain/schemas/visit';
+import { bulkChange, reopenRequest, standInSchema, visitFilters, visitWrite } from '@proof/domain/schemas/visit';
 import { viewOf } from '../access/visits.js';
 import { deviceTimeOf } from '../http/deviceTime.js';
 import { wakeReports } from '../model/reports/followVisit.js';
@@ -15,7 +9,7 @@ import { readableVisit } from '../model/visits/findVisit.js';
 import { handOverVisits } from '../model/visits/handOver.js';
 import { listHeldWork } from '../model/visits/heldWork.js';
 import { listVisits } from '../model/visits/listVisits.js';
-import { catchUp } from '../model/visits/missed.js';
+import { storeDueMisses } from '../model/visits/missed.js';
 import { putVisit } from '../model/visits/putVisit.js';
 import { reopenVisit } from '../model/visits/reopenVisit.js';
 
@@ -30,7 +24,7 @@ export const routes = [
     url: '/visits',
     access: 'member',
     summary: 'List visits, or what changed since a cursor',
-    query: visitQuerySchema,
+    query: visitFilters,
     async handler({ deps, actor, query, reply }) {
       const json = await (query.since === undefined ? listVisits : visitsSince)(deps, actor, query);
       reply.type('application/json; charset=utf-8');
@@ -43,7 +37,7 @@ export const routes = [
     access: 'member',
     summary: 'Read a visit',
     async handler({ deps, actor, params }) {
-      await catchUp(deps, actor);
+      await storeDueMisses(deps, actor);
       return viewOf(actor, await readableVisit(deps.db.read, actor, params.id));
     },
   },
@@ -52,7 +46,7 @@ export const routes = [
     url: '/visits/:id',
     access: 'handIn',
     summary: 'Plan a visit, or merge field work into it',
-    body: visitWriteSchema,
+    body: visitWrite,
     async handler({ deps, actor, params, body, request, reply }) {
       const answer = await putVisit(deps, actor, params.id, body, deviceTimeOf(request));
       if (answer.held) reply.code(202);
@@ -64,7 +58,7 @@ export const routes = [
     url: '/visits/bulk',
     access: 'office',
     summary: 'Reassign, move or cancel many visits, or give them a stand-in',
-    body: bulkChangeSchema,
+    body: bulkChange,
     handler: ({ deps, actor, body }) => changeVisits(deps, actor, body),
   },
   {
@@ -80,7 +74,7 @@ export const routes = [
     url: '/visits/:id/reopen',
     access: 'office',
     summary: 'Make a new ad-hoc visit for a missed or unfinished one',
-    body: reopenSchema,
+    body: reopenRequest,
     status: 201,
     handler: ({ deps, actor, params, body }) => reopenVisit(deps, actor, params.id, body),
   },

@@ -3,7 +3,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { palette, radius, space } from '../../core/theme';
 import Glyph from '../atoms/Glyph';
 
-export default function SectionCard({ title, icon, action, children }) {
+export default function SectionCard({ title, icon, children }) {
   const { colors } = useTheme();
   return (
     <View style={styles.card}>
@@ -12,7 +12,6 @@ export default function SectionCard({ title, icon, action, children }) {
         <Text role="heading" aria-level={2} variant="titleMedium" style={styles.title}>
           {title}
         </Text>
-        {action}
       </View>
       <View style={styles.body}>{children}</View>
     </View>

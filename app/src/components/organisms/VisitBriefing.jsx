@@ -1,5 +1,6 @@
 import { faNoteSticky } from '@fortawesome/free-solid-svg-icons/faNoteSticky';
 import { useTranslation } from 'react-i18next';
+import { namesOf } from '../../helpers/namesOf';
 import { momentText } from '../../helpers/visitTimes';
 import FactRows from '../molecules/FactRows';
 import Notice from '../molecules/Notice';
@@ -12,7 +13,7 @@ export default function VisitBriefing({ visit: { site, clientName, scheduledAt, 
     address: site.address,
     client: clientName,
     due: scheduledAt && momentText(scheduledAt, site.offsets, i18n.language),
-    crew: crew.map(({ name }) => name).join(', '),
+    crew: namesOf(crew),
   };
   return (
     <>

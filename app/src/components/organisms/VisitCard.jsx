@@ -4,6 +4,7 @@ import { faSquareCheck } from '@fortawesome/free-solid-svg-icons/faSquareCheck';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '@proof/domain/time/localTime';
 import { palette, stateTones, tones } from '../../core/theme';
+import { namesOf } from '../../helpers/namesOf';
 import { hoursText } from '../../helpers/visitTimes';
 import Cluster from '../atoms/Cluster';
 import Glyph from '../atoms/Glyph';
@@ -14,7 +15,7 @@ import RowCard from '../molecules/RowCard';
 export default function VisitCard({ visit, showDate = false, selected, ...card }) {
   const { t, i18n } = useTranslation();
   const { site, crew, state, flags } = visit;
-  const names = crew.map(({ name }) => name).join(', ') || t('office.visit.nobody');
+  const names = namesOf(crew) || t('office.visit.nobody');
   const when = [showDate && formatDate(visit.date, i18n.language), hoursText(visit)];
   return (
     <RowCard

@@ -9,12 +9,12 @@ import { palette, space } from '../../core/theme';
 import { layout } from '../../styles/layout';
 
 /** The centred logo and heading of the screens that come before a company is open. */
-export default function AuthPage({ title, message, banner, children }) {
+export default function AuthPage({ title, message, children }) {
   const { top } = useSafeAreaInsets();
   return (
     <View style={[layout.page, { paddingTop: top }]}>
       <StatusBar style="dark" />
-      {banner}
+
       <Page>
         <View style={styles.panel}>
           <View style={styles.heading}>

@@ -2,7 +2,7 @@ import { QueryCache, QueryClient } from '@tanstack/react-query';
 
 const FRESH_MS = 2000;
 
-export const isOutOfScope = (error) => error?.status === 403 || error?.status === 404;
+const isOutOfScope = (error) => error?.status === 403 || error?.status === 404;
 
 /** The screens' queries, mirrored in the screen cache. A query's `meta.toStore` says what of its data to keep. */
 export function createQueryClient(screenCache) {

@@ -3,7 +3,7 @@ import { visitTime } from '@proof/domain/visit/state';
 import { visibleSites } from '../../access/setup.js';
 import { managesVisit, scopeOf, viewOf } from '../../access/visits.js';
 import { findRows } from '../visits/findRows.js';
-import { catchUp } from '../visits/missed.js';
+import { storeDueMisses } from '../visits/missed.js';
 import { loadVisits } from '../visits/store.js';
 
 const MOST_OF_A_KIND = 200;
@@ -53,7 +53,7 @@ async function sitesWithoutClient(deps, actor) {
 }
 
 export async function readAttention(deps, actor) {
-  await catchUp(deps, actor);
+  await storeDueMisses(deps, actor);
   const groups = await Promise.all([
     ...KINDS.map((kind) => visitsOfKind(deps, actor, kind)),
     sitesWithoutClient(deps, actor),

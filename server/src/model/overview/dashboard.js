@@ -4,7 +4,7 @@ import { scopeOf } from '../../access/visits.js';
 import { invalid } from '../../errors.js';
 import { withinInstants } from '../visits/findRows.js';
 import { FIGURES, matching } from '../visits/matching.js';
-import { catchUp } from '../visits/missed.js';
+import { storeDueMisses } from '../visits/missed.js';
 
 const USUAL_DAYS = 30;
 const MOST_DAYS = 1100;
@@ -35,7 +35,7 @@ export async function readDashboard(deps, actor, query) {
   const now = deps.clock.now();
   const dates = datesOf(query, localDate(now, offsetsAround(actor.company.timeZone, now, 1)));
   const range = { from: dates[0], to: dates.at(-1) };
-  await catchUp(deps, actor);
+  await storeDueMisses(deps, actor);
   const days = await countByDay(deps.db.read, { scope: scopeOf(actor), filters: { ...query, ...range } });
 
   const total = (name) => days.reduce((sum, day) => sum + Number(day[name]), 0);

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE } from '@proof/domain/time/localTime';
+import { HOUR, MINUTE, instantAfter } from '@proof/domain/time/localTime';
 import { isOutage } from '../../db/isOutage.js';
 import { refusalsOf } from '../../external/mail/failures.js';
 import { spendMailQuota } from '../quotas.js';
@@ -16,8 +16,8 @@ const WAITS = [5_000, 15_000, 30_000, 2 * MINUTE, 10 * MINUTE];
 const MOST_TRIES = WAITS.length + 72;
 const MOST_RENDER_TRIES = 3;
 
-const inMs = ({ clock }, wait) => new Date(clock.now().getTime() + wait).toISOString();
-const nextTry = (deps, attempts) => inMs(deps, WAITS[attempts] ?? HOUR);
+const fromNow = ({ clock }, wait) => instantAfter(clock.now(), wait);
+const nextTry = (deps, attempts) => fromNow(deps, WAITS[attempts] ?? HOUR);
 
 /** One write for a claimed report, skipped if another process has taken it over. `settle` records where it stands. */
 const step = (deps, { companyId, visitId, leaseId }, work) =>
@@ -75,7 +75,7 @@ async function prepare(deps, pdf, { trx, seq, row, visit, settle }) {
   const untried = deliveries.filter(({ attempts }) => attempts === 0).length;
   const quota = untried > 0 ? await spendMailQuota(deps, trx, visit.companyId, untried) : { allowed: true };
   if (!quota.allowed) {
-    return settle({ stage: 'sending', dueAt: inMs(deps, quota.retryAfterS * 1000) }, 'generated', 'mail_quota');
+    return settle({ stage: 'sending', dueAt: fromNow(deps, quota.retryAfterS * 1000) }, 'generated', 'mail_quota');
   }
   await settle({ stage: 'sending' }, 'generated', row.attempts > 0 ? 'retrying' : undefined);
   return deliveries;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { scheduleSchema } from '@proof/domain/schemas/schedule';
+import { newSchedule } from '@proof/domain/schemas/schedule';
 import { validate } from '@proof/domain/schemas/validate';
 import { madeEarlier } from '../../access/lookup.js';
 import { visibleSchedules } from '../../access/visits.js';
@@ -52,7 +52,7 @@ export const createSchedule = (deps, actor, { id = randomUUID(), ...given }) =>
   });
 
 function assertValid(edited, changes) {
-  const problems = { ...validate(scheduleSchema, edited).problems };
+  const problems = { ...validate(newSchedule, edited).problems };
   // A schedule that lost its only team can still be ended or retimed.
   if (!changes.crewIds && !changes.teamIds) delete problems.crewIds;
   if (Object.keys(problems).length > 0) throw invalid(problems);

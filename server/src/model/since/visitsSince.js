@@ -1,4 +1,4 @@
-import { catchUp } from '../visits/missed.js';
+import { storeDueMisses } from '../visits/missed.js';
 import { serialiseList } from '../visits/serialisedViews.js';
 import { isSame } from '../visits/store.js';
 import { readCursor, writeCursor } from './cursor.js';
@@ -48,7 +48,7 @@ export async function visitsSince(deps, actor, { since, limit, ...given }) {
   const { db } = deps;
   const scope = await currentScope(db, actor);
   const filters = Object.fromEntries(Object.entries({ ...given, cursor: undefined, order: undefined }).sort());
-  const present = { scopeId: scope.id, filters, seq: await catchUp(deps, actor) };
+  const present = { scopeId: scope.id, filters, seq: await storeDueMisses(deps, actor) };
   const { reset, ...start } = await startOf(db, actor, since, present);
   const { rows, removed, position } = await advance(db, { to: present, ...start }, present, limit);
   return serialiseList(db, actor, rows, {

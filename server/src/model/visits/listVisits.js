@@ -2,7 +2,7 @@ import { scopeOf } from '../../access/visits.js';
 import { cachePerDatabase } from '../../db/cachePerDatabase.js';
 import { decodeCursor, encodeCursor } from '../../db/paging.js';
 import { findRows, placeOf } from './findRows.js';
-import { catchUp } from './missed.js';
+import { storeDueMisses } from './missed.js';
 import { serialiseList } from './serialisedViews.js';
 
 const pagesOf = cachePerDatabase({ maxSize: 8 * 1024 * 1024, sizeCalculation: ({ json }) => json.length + 500 });
@@ -17,7 +17,7 @@ async function readPage(db, actor, { limit, cursor, order = 'desc', ...filters }
 
 /** One page, as JSON. It is kept for that person until anything in the company changes. */
 export async function listVisits(deps, actor, query) {
-  const seq = await catchUp(deps, actor);
+  const seq = await storeDueMisses(deps, actor);
   const [pages, key] = [pagesOf(deps.db), actor.userId + actor.scopeKey + JSON.stringify(query)];
   const kept = pages.get(key);
   if (kept?.seq === seq) return kept.json;

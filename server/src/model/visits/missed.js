@@ -36,7 +36,7 @@ async function firstMissOf(db, companyId) {
  * Stores as missed whatever has become so, and gives the company's change number after that. Every read starts here,
  * so none depends on when the job last ran. While the company is unchanged it costs no query.
  */
-export async function catchUp(deps, { companyId, companySeq }) {
+export async function storeDueMisses(deps, { companyId, companySeq }) {
   const known = firstMissesOf(deps.db);
   for (let seq = companySeq; ; seq = await markSome(deps, companyId)) {
     let next = known.get(companyId);
@@ -51,5 +51,5 @@ export async function catchUp(deps, { companyId, companySeq }) {
 export async function markMissedVisits(deps) {
   const companies = await overdue(deps.db.read, deps.clock.now()).select('companyId').distinct().execute();
   for (const { companyId } of companies)
-    await catchUp(deps, { companyId, companySeq: await markSome(deps, companyId) });
+    await storeDueMisses(deps, { companyId, companySeq: await markSome(deps, companyId) });
 }

@@ -7,6 +7,7 @@ import ActionButton from '../../../../components/atoms/ActionButton';
 import Tag from '../../../../components/atoms/Tag';
 import RowCard from '../../../../components/molecules/RowCard';
 import { tones } from '../../../../core/theme';
+import { namesOf } from '../../../../helpers/namesOf';
 import { hoursText } from '../../../../helpers/visitTimes';
 import CancelButton from '../shared/CancelButton';
 import HeldWorkButtons from '../shared/HeldWorkButtons';
@@ -34,7 +35,7 @@ export default function AttentionCard({ kind, visit, site }) {
   return (
     <RowCard
       title={(visit?.site ?? site).name}
-      lines={[explanation, visit?.crew.map(({ name }) => name).join(', ')].filter(Boolean)}
+      lines={[explanation, visit && namesOf(visit.crew)]}
       badge={<Tag label={t(`office.attention.kinds.${kind}.name`)} tone={tone} />}
       corner={visit && `${formatDate(visit.date, i18n.language, 'weekday')} · ${hoursText(visit)}`}
       tone={tone}

@@ -7,7 +7,7 @@ import Cluster from '../../../../components/atoms/Cluster';
 import EmptyState from '../../../../components/molecules/EmptyState';
 import CardList from '../../../../components/organisms/CardList';
 import VisitCard from '../../../../components/organisms/VisitCard';
-import { withDayHeadings } from '../../../../helpers/byDay';
+import { withDayHeadings } from '../../../../helpers/withDayHeadings';
 import { useVisitPages } from '../../../../hooks/office/useVisits';
 import { canPick, useVisitSelection } from '../../../../hooks/office/useVisitSelection';
 

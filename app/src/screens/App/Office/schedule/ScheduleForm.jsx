@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { REPEATS, scheduleSchema } from '@proof/domain/schemas/schedule';
+import { REPEATS, newSchedule } from '@proof/domain/schemas/schedule';
 import ChipsField from '../../../../components/form/ChipsField';
 import DateField from '../../../../components/form/DateField';
 import FormPage from '../../../../components/form/FormPage';
 import SelectField from '../../../../components/form/SelectField';
-import SwitchField from '../../../../components/form/SwitchField';
+import CheckField from '../../../../components/form/CheckField';
 import TimeField from '../../../../components/form/TimeField';
 import Notice from '../../../../components/molecules/Notice';
 import { asOptions } from '../../../../helpers/asOptions';
@@ -42,7 +42,7 @@ export default function ScheduleForm({ sites, templates, schedule, model, date }
   return (
     <FormPage
       initialValues={schedule ?? blank}
-      schema={scheduleSchema}
+      schema={newSchedule}
       toBody={scheduleBody}
       onSubmit={save}
       onSaved={leave}
@@ -84,7 +84,7 @@ export default function ScheduleForm({ sites, templates, schedule, model, date }
             <DateField optional name="endDate" label={t('office.fields.endDate')} hint={t('office.schedule.endHint')} />
           )}
           {!schedule && (
-            <SwitchField name="another" label={t('office.schedule.another')} hint={t('office.schedule.anotherHint')} />
+            <CheckField name="another" label={t('office.schedule.another')} hint={t('office.schedule.anotherHint')} />
           )}
         </>
       )}

@@ -5,7 +5,7 @@ import { MOST_IN_A_BULK_CHANGE } from '@proof/domain/schemas/visit';
 import { addDaysToDate } from '@proof/domain/time/localTime';
 import DateField from '../../../../components/form/DateField';
 import FormDialog from '../../../../components/form/FormDialog';
-import SwitchField from '../../../../components/form/SwitchField';
+import CheckField from '../../../../components/form/CheckField';
 import TimeField from '../../../../components/form/TimeField';
 import { useToday } from '../../../../hooks/office/useToday';
 import { useVisitChanges } from '../../../../hooks/office/useVisitChanges';
@@ -40,7 +40,7 @@ export default function MoveButton({ ids, fromDate, ...button }) {
                 hint={retime ? undefined : t('office.change.move.consequence', { count })}
               />
               {/* The gaps are kept within one request only. */}
-              {count <= MOST_IN_A_BULK_CHANGE && <SwitchField name="retime" label={t('office.change.move.retime')} />}
+              {count <= MOST_IN_A_BULK_CHANGE && <CheckField name="retime" label={t('office.change.move.retime')} />}
               {retime && (
                 <TimeField
                   name="time"

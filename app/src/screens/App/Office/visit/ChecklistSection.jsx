@@ -4,7 +4,7 @@ import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
 import { useTranslation } from 'react-i18next';
 import SectionCard from '../../../../components/molecules/SectionCard';
 import { tones } from '../../../../core/theme';
-import Entry from './Entry';
+import SectionEntry from './SectionEntry';
 
 export default function ChecklistSection({ visit: { checklist } }) {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export default function ChecklistSection({ visit: { checklist } }) {
   return (
     <SectionCard title={t('office.checklist.title', progress)} icon={faListCheck}>
       {checklist.map((item) => (
-        <Entry
+        <SectionEntry
           key={item.itemId}
           icon={item.done ? faCircleCheck : faCircleMinus}
           tone={item.done ? tones.success : tones.neutral}

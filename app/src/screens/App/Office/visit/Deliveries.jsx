@@ -8,7 +8,7 @@ import { tones } from '../../../../core/theme';
 import { momentText } from '../../../../helpers/visitTimes';
 import { useDeliveries } from '../../../../hooks/office/useReport';
 import { useSession } from '../../../../hooks/useSession';
-import Entry from './Entry';
+import SectionEntry from './SectionEntry';
 
 const LOOKS = {
   sent: { icon: faCircleCheck, tone: tones.success },
@@ -29,7 +29,7 @@ export default function Deliveries({ visit }) {
       {(deliveries) => (
         <>
           {deliveries.map((delivery) => (
-            <Entry
+            <SectionEntry
               key={delivery.id}
               {...LOOKS[delivery.status]}
               title={delivery.to.join(', ')}

@@ -8,7 +8,7 @@ import { tones } from '../../../../core/theme';
 import { momentText } from '../../../../helpers/visitTimes';
 import { useHeldWork } from '../../../../hooks/office/useVisits';
 import HeldWorkButtons from '../shared/HeldWorkButtons';
-import Entry from './Entry';
+import SectionEntry from './SectionEntry';
 
 export default function HeldWorkSection({ visit }) {
   const { t, i18n } = useTranslation();
@@ -30,7 +30,7 @@ export default function HeldWorkSection({ visit }) {
           items
             .filter(({ status }) => status === 'held')
             .map((item) => (
-              <Entry
+              <SectionEntry
                 key={item.id}
                 icon={faHand}
                 tone={tones.warning}

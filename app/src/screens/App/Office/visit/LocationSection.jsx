@@ -7,7 +7,7 @@ import SectionCard from '../../../../components/molecules/SectionCard';
 import PinMap from '../../../../components/organisms/PinMap';
 import { tones } from '../../../../core/theme';
 import { fieldEvents } from '../../../../helpers/visitTimeline';
-import Entry from './Entry';
+import SectionEntry from './SectionEntry';
 
 export default function LocationSection({ visit, manages }) {
   const { t } = useTranslation();
@@ -31,14 +31,14 @@ export default function LocationSection({ visit, manages }) {
   return (
     <SectionCard title={t('office.location.title')} icon={faLocationDot}>
       <PinMap pins={[{ ...site, label: site.name }, ...fixes.filter(hasPosition)]} radiusM={site.radiusM} />
-      <Entry
+      <SectionEntry
         icon={faLocationDot}
         tone={tones.neutral}
         title={t('office.fields.site')}
         lines={[formatPosition(site), t('office.location.radius', { distance: formatDistance(site.radiusM) })]}
       />
       {fixes.map((fix) => (
-        <Entry
+        <SectionEntry
           key={`${fix.kind} ${fix.attendance.userId}`}
           icon={fix.verified ? faCircleCheck : faFlag}
           tone={fix.verified ? tones.success : tones.warning}

@@ -5,9 +5,10 @@ import { timeOnSiteText } from '@proof/domain/visit/timeOnSite';
 import Cluster from '../../../../components/atoms/Cluster';
 import StateBadge from '../../../../components/atoms/StateBadge';
 import Tag from '../../../../components/atoms/Tag';
-import LabelledRow from '../../../../components/molecules/LabelledRow';
+import FactRows from '../../../../components/molecules/FactRows';
 import SectionCard from '../../../../components/molecules/SectionCard';
 import { tones } from '../../../../core/theme';
+import { namesOf } from '../../../../helpers/namesOf';
 import { hoursText } from '../../../../helpers/visitTimes';
 
 export default function SummarySection({ visit }) {
@@ -18,7 +19,7 @@ export default function SummarySection({ visit }) {
     date: formatDate(visit.date, i18n.language, 'long'),
     time: hoursText(visit),
     onSite: timeOnSiteText(visit),
-    crew: visit.crew.map(({ name }) => name).join(', ') || t('office.visit.nobody'),
+    crew: namesOf(visit.crew) || t('office.visit.nobody'),
     siteNotes: visit.site.notes,
   };
   return (
@@ -29,11 +30,7 @@ export default function SummarySection({ visit }) {
           <Tag tone={tones.neutral} label={t(visit.reopenedFromId ? 'office.visit.reopened' : 'office.visit.adHoc')} />
         )}
       </Cluster>
-      {Object.entries(facts)
-        .filter(([, value]) => value)
-        .map(([name, value]) => (
-          <LabelledRow key={name} label={t(`office.fields.${name}`)} value={value} />
-        ))}
+      <FactRows labelsKey="office.fields" facts={facts} />
     </SectionCard>
   );
 }

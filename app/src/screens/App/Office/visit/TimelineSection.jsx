@@ -9,7 +9,7 @@ import SectionCard from '../../../../components/molecules/SectionCard';
 import { tones } from '../../../../core/theme';
 import { visitTimeline } from '../../../../helpers/visitTimeline';
 import { momentText } from '../../../../helpers/visitTimes';
-import Entry from './Entry';
+import SectionEntry from './SectionEntry';
 
 const LOOKS = {
   missed: { icon: faClock, tone: tones.danger },
@@ -37,7 +37,7 @@ export default function TimelineSection({ visit }) {
   return (
     <SectionCard title={t('office.timeline.title')} icon={faClock}>
       {visitTimeline(visit).map((event) => (
-        <Entry
+        <SectionEntry
           key={`${event.kind} ${event.attendance?.userId ?? event.at}`}
           {...LOOKS[event.kind]}
           title={t(`office.timeline.${event.kind}`, { name: event.attendance?.name })}

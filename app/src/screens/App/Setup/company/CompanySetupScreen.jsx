@@ -4,7 +4,7 @@ import { faSliders } from '@fortawesome/free-solid-svg-icons/faSliders';
 import { companyChanges } from '@proof/domain/schemas/company';
 import ChipsField from '../../../../components/form/ChipsField';
 import FormPage from '../../../../components/form/FormPage';
-import SwitchField from '../../../../components/form/SwitchField';
+import CheckField from '../../../../components/form/CheckField';
 import TextField from '../../../../components/form/TextField';
 import Notice from '../../../../components/molecules/Notice';
 import SectionCard from '../../../../components/molecules/SectionCard';
@@ -48,11 +48,7 @@ export default function CompanySetupScreen({ navigation, route }) {
         <RadiusField name="defaultRadiusM" label={t('setup.company.radius')} />
         <TimeZoneField hint={t('setup.company.timeZoneHint')} />
         <ChipsField name="language" label={t('setup.company.language')} options={languages} />
-        <SwitchField
-          name="crewSeeAllSites"
-          label={t('setup.company.allSites')}
-          hint={t('setup.company.allSitesHint')}
-        />
+        <CheckField name="crewSeeAllSites" label={t('setup.company.allSites')} hint={t('setup.company.allSitesHint')} />
       </SectionCard>
       <MailNotice />
     </FormPage>

@@ -2,7 +2,7 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import MultiSelectField from '../../../../components/form/MultiSelectField';
 import SelectField from '../../../../components/form/SelectField';
-import SwitchField from '../../../../components/form/SwitchField';
+import CheckField from '../../../../components/form/CheckField';
 import { asOptions } from '../../../../helpers/asOptions';
 import { useClientSites, useClients } from '../../../../hooks/useSetupLists';
 
@@ -21,7 +21,7 @@ export default function ContactFields({ mustLimit }) {
         onChange={chooseClient}
       />
       {!mustLimit && (
-        <SwitchField name="limitsSites" label={t('setup.crew.limitSites')} hint={t('setup.crew.limitSitesHint')} />
+        <CheckField name="limitsSites" label={t('setup.crew.limitSites')} hint={t('setup.crew.limitSitesHint')} />
       )}
       {values.limitsSites && (
         <MultiSelectField

@@ -8,6 +8,7 @@ import EmptyState from '../../../../components/molecules/EmptyState';
 import NoMatches from '../../../../components/molecules/NoMatches';
 import SearchBox from '../../../../components/molecules/SearchBox';
 import CardList from '../../../../components/organisms/CardList';
+import { namesOf } from '../../../../helpers/namesOf';
 import { useSearch } from '../../../../hooks/setup/useSearch';
 import { useClients, useInvites, useMembers, useTeams } from '../../../../hooks/useSetupLists';
 import InviteCard from './InviteCard';
@@ -34,10 +35,7 @@ export default function CrewScreen() {
   );
   const { found, box } = useSearch(people, textOf);
   const detailOf = ({ teamIds, clientId }) =>
-    affiliations
-      .filter(({ id }) => id === clientId || teamIds.includes(id))
-      .map(({ name }) => name)
-      .join(', ');
+    namesOf(affiliations.filter(({ id }) => id === clientId || teamIds.includes(id)));
 
   return (
     <>

@@ -2,7 +2,7 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import ChipsField from '../../../../components/form/ChipsField';
 import MultiSelectField from '../../../../components/form/MultiSelectField';
-import SwitchField from '../../../../components/form/SwitchField';
+import CheckField from '../../../../components/form/CheckField';
 import { isLimited } from '../../../../data/roles';
 import { asOptions } from '../../../../helpers/asOptions';
 import { useSession } from '../../../../hooks/useSession';
@@ -33,7 +33,7 @@ export default function GrantFields() {
       {role === 'manager' && (
         <>
           {!isLimited(user) && (
-            <SwitchField name="limitsTeams" label={t('setup.crew.limitTeams')} hint={t('setup.crew.limitTeamsHint')} />
+            <CheckField name="limitsTeams" label={t('setup.crew.limitTeams')} hint={t('setup.crew.limitTeamsHint')} />
           )}
           {limitsTeams && <MultiSelectField name="managesTeamIds" label={t('setup.crew.manages')} {...teamPicker} />}
         </>

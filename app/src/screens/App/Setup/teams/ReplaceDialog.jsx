@@ -3,9 +3,10 @@ import { id, record } from '@proof/domain/schemas/fields';
 import Caption from '../../../../components/atoms/Caption';
 import FormDialog from '../../../../components/form/FormDialog';
 import SelectField from '../../../../components/form/SelectField';
-import SwitchField from '../../../../components/form/SwitchField';
+import CheckField from '../../../../components/form/CheckField';
 import { STAFF, mayChange } from '../../../../data/roles';
 import { asOptions } from '../../../../helpers/asOptions';
+import { namesOf } from '../../../../helpers/namesOf';
 import { usePeopleChanges } from '../../../../hooks/setup/usePeopleChanges';
 import { useSession } from '../../../../hooks/useSession';
 
@@ -16,11 +17,7 @@ export default function ReplaceDialog({ members, teams, onClose }) {
   const { user } = useSession();
   const { replace } = usePeopleChanges();
   const staff = members.filter((member) => STAFF.includes(member.role) && mayChange(user, member));
-  const teamsOf = (personId) =>
-    teams
-      .filter(({ memberIds }) => memberIds.includes(personId))
-      .map(({ name }) => name)
-      .join(', ');
+  const teamsOf = (personId) => namesOf(teams.filter(({ memberIds }) => memberIds.includes(personId)));
 
   return (
     <FormDialog
@@ -47,7 +44,7 @@ export default function ReplaceDialog({ members, teams, onClose }) {
             hint={t('setup.replace.successorHint')}
             options={asOptions(staff.filter((member) => member.active && member.id !== leaverId))}
           />
-          <SwitchField name="deactivate" label={t('setup.replace.deactivate')} />
+          <CheckField name="deactivate" label={t('setup.replace.deactivate')} />
         </>
       )}
     </FormDialog>

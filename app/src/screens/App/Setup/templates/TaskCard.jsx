@@ -6,7 +6,7 @@ import { faArrowUp } from '@fortawesome/free-solid-svg-icons/faArrowUp';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import Cluster from '../../../../components/atoms/Cluster';
 import GlyphButton from '../../../../components/atoms/GlyphButton';
-import SwitchField from '../../../../components/form/SwitchField';
+import CheckField from '../../../../components/form/CheckField';
 import TextField from '../../../../components/form/TextField';
 import { palette, radius, space } from '../../../../core/theme';
 
@@ -14,7 +14,7 @@ function TaskCard({ index, last, autoFocus, onMove }) {
   const { t } = useTranslation();
   const words = (key) => t(`setup.templates.task.${key}`, { number: index + 1 });
   const flag = (name) => (
-    <SwitchField
+    <CheckField
       name={`items[${index}].${name}`}
       label={words(name)}
       accessibilityLabel={`${words('label')}: ${words(name)}`}

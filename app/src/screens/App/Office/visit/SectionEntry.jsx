@@ -5,7 +5,7 @@ import Glyph from '../../../../components/atoms/Glyph';
 import { space } from '../../../../core/theme';
 
 /** One line of a section's list: a coloured mark, a title and the details under it. */
-export default function Entry({ icon, tone, title, lines }) {
+export default function SectionEntry({ icon, tone, title, lines }) {
   return (
     <View style={styles.row}>
       <View style={styles.mark}>

@@ -4,7 +4,7 @@ import CheckRow from '../molecules/CheckRow';
 import { useFormField } from './useFormField';
 
 /** An on-or-off value. It is drawn as a tick box, since it takes effect on saving and not at once. */
-export default function SwitchField({ name, hint, ...row }) {
+export default function CheckField({ name, hint, ...row }) {
   const { value, error, setValue } = useFormField(name);
   return (
     <View>

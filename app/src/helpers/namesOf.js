@@ -1,0 +1,1 @@
+export const namesOf = (records) => records.map(({ name }) => name).join(', ');
