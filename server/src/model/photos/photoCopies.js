@@ -9,26 +9,28 @@ export const COPY_KINDS = {
   display: { edge: PHOTO_EDGE, quality: PHOTO_QUALITY },
 };
 
-async function makeCopy({ media, log }, key, { kind, photo, site, language }) {
+/** An upright, stamped copy of a photo: a `thumbnail`, a `display` for the full screen, or `small` or `print`. */
+export function drawPhotoCopy({ media }, { kind, photo, site, language }) {
   const { edge, quality } = COPY_KINDS[kind];
   const size = fitWithin(photo, edge);
   const stamp = photo.stamped ? null : stampLayout({ photo, site, language, ...size });
-  const copy = await drawCopy(() => media.read(photo.storagePath), { ...size, quality, stamp });
+  return drawCopy(() => media.read(photo.storagePath), { ...size, quality, stamp });
+}
+
+async function drawAndKeep(deps, key, request) {
+  const copy = await drawPhotoCopy(deps, request);
   // A full disk is no reason to withhold a copy that can be made again.
-  await media.put(key, copy).catch((error) => log.warn({ err: error, key }, 'A copy of a photo could not be kept'));
+  await deps.media.put(key, copy).catch((err) => deps.log.warn({ err, key }, 'A copy of a photo could not be kept'));
   return copy;
 }
 
-/**
- * An upright, stamped copy of a photo: its `thumbnail`, a `display` for the full screen, or a `small` or `print` one
- * for a report. Each is made when first asked for, so that uploads never wait for one.
- */
+/** A copy for a screen. It is made when first asked for, so that uploads never wait for one, and then kept. */
 export function photoCopy(deps, request) {
   const { kind, photo } = request;
   if (kind === 'display' && photo.stamped) return deps.media.read(photo.storagePath);
   const key = photo.storagePath.replace(/^photos\//, 'copies/').replace(/\.jpg$/, `-${kind}.jpg`);
   return deps.media.read(key).catch((error) => {
     if (error.code !== 'ENOENT') throw error;
-    return makeCopy(deps, key, request);
+    return drawAndKeep(deps, key, request);
   });
 }

@@ -3,7 +3,7 @@ import { showsLargePhotos } from '@proof/domain/report/photoRows';
 import { reportFooterHtml, reportHtml } from '@proof/domain/report/reportHtml';
 import { reportWords } from '@proof/domain/report/reportWords';
 import { drawCopy } from '../../external/images/drawCopy.js';
-import { COPY_KINDS, photoCopy } from '../photos/photoCopies.js';
+import { COPY_KINDS, drawPhotoCopy } from '../photos/photoCopies.js';
 
 const MOST_PICTURE_BYTES = 1_850_000;
 const MOST_AS_THUMBNAILS = 30;
@@ -31,6 +31,7 @@ function copyKindFor(report) {
   return report.photoIds.length <= MOST_AS_THUMBNAILS ? 'thumbnail' : 'small';
 }
 
+/** Not kept, as the PDF itself is. */
 async function picturesOf(deps, { visit, company, report }, room) {
   const kind = copyKindFor(report);
   const pictures = await Promise.all(
@@ -38,7 +39,7 @@ async function picturesOf(deps, { visit, company, report }, room) {
       .filter(({ id }) => report.photoIds.includes(id))
       .map(async (photo) => ({
         photo,
-        data: await photoCopy(deps, { kind, photo, site: visit.site, language: company.language }),
+        data: await drawPhotoCopy(deps, { kind, photo, site: visit.site, language: company.language }),
       })),
   );
   return (await lighten(pictures, COPY_KINDS[kind], room)).map(({ photo, data }) => ({ src: photo.id, data }));
