@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, open, readFile, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import pLimit from 'p-limit';
+import { copyInto } from '../external/copyInto.js';
 import { scratchFolder } from '../external/media/scratch.js';
 
 const SLOTS = 32;
@@ -39,7 +40,7 @@ export function uploadBuffer(config) {
       if (!slot) await moveToDisk();
       for await (const chunk of stream) {
         if (slot && length + chunk.length > SLOT_BYTES) await moveToDisk();
-        if (slot) length += chunk.copy(slot, length);
+        if (slot) length = copyInto(slot, length, chunk);
         else await spill.handle.writeFile(chunk);
       }
     },

@@ -1,18 +1,21 @@
 // Tables for stepping over a JPEG's Huffman codes without decoding their values (ITU T.81, annexes C and F).
-// A step packs the bits to skip, whether the block ends there, and the number of coefficients passed. 0 is no code.
+// A step packs the number of bits to skip and, above them, the number of coefficients passed.
 
 export const WINDOW_BITS = 13;
-export const BITS_MASK = 0x3f;
-export const ENDS_BLOCK = 0x80;
-export const PASSED_SHIFT = 8;
+export const BITS_MASK = 0x1f;
+export const PASSED_SHIFT = 5;
+/** Added to the coefficients passed by a step that ends its block. Bits that begin with no code pass twice as many. */
+export const BLOCK_END = 0x200;
+
 const SIXTEEN_ZEROS = 0xf0;
 const LONGEST_CODE = 16;
+const UNKNOWN = (2 * BLOCK_END) << PASSED_SHIFT;
 
-const dcStep = (length, size) => (size > 11 ? 0 : length + size);
+const dcStep = (length, size) => (size > 11 ? UNKNOWN : length + size);
 
 function acStep(length, symbol) {
   const size = symbol & 15;
-  if (size === 0 && symbol !== SIXTEEN_ZEROS) return length | ENDS_BLOCK | (1 << PASSED_SHIFT);
+  if (size === 0 && symbol !== SIXTEEN_ZEROS) return length | ((BLOCK_END + 1) << PASSED_SHIFT);
   return (length + size) | (((symbol >> 4) + 1) << PASSED_SHIFT);
 }
 
@@ -25,15 +28,15 @@ function listCodes(single, definition, stepOf) {
     for (let count = definition[length - 1]; count > 0; count -= 1) {
       const to = from + (1 << (LONGEST_CODE - length));
       const step = stepOf(length, definition[symbolAt]);
-      if (to >= single.length || step === 0) return false;
+      if (to >= single.length || step === UNKNOWN) return false;
       single.fill(step, from, to);
       lengths.fill(length, from, to);
       from = to;
       symbolAt += 1;
     }
   }
-  single.fill(0, from);
-  lengths.fill(0, from);
+  single.fill(UNKNOWN, from);
+  lengths.fill(LONGEST_CODE, from);
   return true;
 }
 
@@ -41,12 +44,12 @@ function listCodes(single, definition, stepOf) {
 function joinSteps({ single, joined }) {
   for (let window = 0; window < joined.length; window += 1) {
     let total = 0;
-    for (let skipped = 0; skipped < WINDOW_BITS && !(total & ENDS_BLOCK); skipped = total & BITS_MASK) {
+    for (let skipped = 0; skipped < WINDOW_BITS && total >> PASSED_SHIFT < BLOCK_END; skipped = total & BITS_MASK) {
       const code = (window << (LONGEST_CODE - WINDOW_BITS + skipped)) & 0xffff;
-      if (lengths[code] === 0 || skipped + lengths[code] > WINDOW_BITS) break;
+      if (skipped + lengths[code] > WINDOW_BITS) break;
       total += single[code];
     }
-    joined[window] = total;
+    joined[window] = total || UNKNOWN;
   }
 }
 

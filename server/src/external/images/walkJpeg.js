@@ -1,6 +1,9 @@
-import { BITS_MASK, ENDS_BLOCK, PASSED_SHIFT, WINDOW_BITS } from './huffman.js';
+import { copyInto } from '../copyInto.js';
+import * as steps from './huffman.js';
 import { jpegLayout } from './jpegLayout.js';
 
+// V8 reads an imported name from memory at each use, but compiles a module's own constant into the loop.
+const { BITS_MASK, BLOCK_END, PASSED_SHIFT, WINDOW_BITS } = steps;
 const [FIRST_RESTART, END_OF_IMAGE] = [0xd0, 0xd9];
 const COEFFICIENTS = 64;
 // More than the longest block, so that reading on past the data's end stays inside the buffer.
@@ -27,23 +30,30 @@ function unstuff(data, length) {
   return null;
 }
 
+const bitsAt = (view, at) => view.getInt32(at >> 3) << (at & 7);
+const fitsBlock = (passed) => (passed & ~BLOCK_END) <= COEFFICIENTS;
+
 /** The position, in bits, after the block that starts at `start`. */
 function skipBlock(view, start, dc, single, joined) {
-  const first = dc[(view.getInt32(start >>> 3) << (start & 7)) >>> 16];
-  if (first === 0) return FAILED;
+  const first = dc[bitsAt(view, start) >>> 16];
+  if (first > BITS_MASK) return FAILED;
   let at = start + first;
-  for (let passed = 1; passed < COEFFICIENTS;) {
-    const bits = view.getInt32(at >>> 3) << (at & 7);
-    let step = joined[bits >>> (32 - WINDOW_BITS)];
-    if (step === 0 || passed + (step >> PASSED_SHIFT) > COEFFICIENTS) {
-      step = single[bits >>> 16];
-      if (step === 0 || passed + (step >> PASSED_SHIFT) > COEFFICIENTS) return FAILED;
-    }
-    at += step & BITS_MASK;
-    if (step & ENDS_BLOCK) break;
-    passed += step >> PASSED_SHIFT;
+  let passed = 1;
+  while (passed < COEFFICIENTS) {
+    let bits, step;
+    do {
+      bits = bitsAt(view, at);
+      step = joined[bits >>> (32 - WINDOW_BITS)];
+      at = (at + (step & BITS_MASK)) | 0;
+      passed = (passed + (step >> PASSED_SHIFT)) | 0;
+    } while (passed < COEFFICIENTS);
+    if (fitsBlock(passed)) return at;
+    // The window held a long code, or ran on into the next block, so its step is swapped for that of one code.
+    const shorter = single[bits >>> 16];
+    at += (shorter & BITS_MASK) - (step & BITS_MASK);
+    passed += (shorter >> PASSED_SHIFT) - (step >> PASSED_SHIFT);
   }
-  return at;
+  return fitsBlock(passed) ? at : FAILED;
 }
 
 function fillsRun(view, { blocks, units, from, to }) {
@@ -67,7 +77,7 @@ export function walksToTheEnd(bytes) {
   const layout = jpegLayout(bytes);
   if (!layout || layout.start >= bytes.length) return false;
   if (scratch.length < bytes.length + SLACK) scratch = Buffer.alloc(bytes.length + SLACK);
-  const ends = unstuff(scratch, bytes.copy(scratch, 0, layout.start));
+  const ends = unstuff(scratch, copyInto(scratch, 0, bytes.subarray(layout.start)));
   const { blocks, units, unitsPerRun } = layout;
   if (ends?.length !== Math.ceil(units / unitsPerRun)) return false;
 
