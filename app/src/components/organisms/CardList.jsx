@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FlashList } from '@shopify/flash-list';
 import { space } from '../../core/theme';
+import WhileInView from '../../services/device/views/WhileInView';
 import { layout } from '../../styles/layout';
 import ErrorState from '../molecules/ErrorState';
 import LoadingState from '../molecules/LoadingState';
@@ -23,22 +24,24 @@ export default function CardList(props) {
   return (
     <View style={layout.page}>
       {header ? <View style={[layout.column, styles.header]}>{header}</View> : null}
-      <FlashList
-        data={items}
-        extraData={extraData}
-        keyExtractor={keyOf}
-        getItemType={(item) => item.kind}
-        renderItem={({ item }) => <View style={[layout.column, styles.row]}>{renderItem(item)}</View>}
-        ListEmptyComponent={query.loading ? <LoadingState /> : <View style={layout.column}>{blank}</View>}
-        onRefresh={query.refresh}
-        refreshing={Boolean(query.refreshing)}
-        onEndReached={query.loadMore}
-        onEndReachedThreshold={1}
-        maintainVisibleContentPosition={NOT_ANCHORED}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingTop: space.sm, paddingBottom: space.lg + (footer ? 0 : inset) }}
-      />
+      <WhileInView>
+        <FlashList
+          data={items}
+          extraData={extraData}
+          keyExtractor={keyOf}
+          getItemType={(item) => item.kind}
+          renderItem={({ item }) => <View style={[layout.column, styles.row]}>{renderItem(item)}</View>}
+          ListEmptyComponent={query.loading ? <LoadingState /> : <View style={layout.column}>{blank}</View>}
+          onRefresh={query.refresh}
+          refreshing={Boolean(query.refreshing)}
+          onEndReached={query.loadMore}
+          onEndReachedThreshold={1}
+          maintainVisibleContentPosition={NOT_ANCHORED}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={{ paddingTop: space.sm, paddingBottom: space.lg + (footer ? 0 : inset) }}
+        />
+      </WhileInView>
       {footer ? <PinnedFooter inset={inset}>{footer}</PinnedFooter> : null}
     </View>
   );
