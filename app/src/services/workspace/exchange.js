@@ -6,12 +6,14 @@ const SYNC_EVERY_MS = 60_000;
 // A report leaves a moment after the last upload, so the first syncs after sending come sooner.
 const FOLLOW_UP_MS = [3000, 10_000];
 
+const isMidVisit = ({ kind }) => kind === 'checklist' || kind === 'photo';
+
 /** All traffic with the server: when to send, when to sync, and what is known about the connection. */
 export function createExchange(parts, { onMe, onSent, forgetScreens }) {
   const { api, clock, onChange } = parts;
   let status = { online: true, syncError: null, heldAt: [] };
   let followUps = [];
-  let delivered = false;
+  let delivered = [];
   let inFront = false;
   let closed = false;
   let timer;
@@ -36,18 +38,22 @@ export function createExchange(parts, { onMe, onSent, forgetScreens }) {
   const sender = createSender({
     ...parts,
     deliver: createCourier(parts),
-    onDelivered([{ siteName, visitId }], { held }) {
-      delivered = true;
+    onDelivered(items, { held }) {
+      const [{ siteName, visitId }] = items;
+      delivered.push(...items);
       if (held && visitId && !status.heldAt.includes(siteName)) setStatus({ heldAt: [...status.heldAt, siteName] });
       if (!status.online) reached(true);
     },
     onDrained() {
-      if (delivered) {
+      const sent = delivered;
+      delivered = [];
+      if (sent.length > 0) {
         followUps = [...FOLLOW_UP_MS];
         onSent();
       }
-      delivered = false;
-      sync();
+      // Ticks and photos come in bursts, and a sync after each would cost more than they do.
+      if (inFront && sent.length > 0 && sent.every(isMidVisit)) planNextSync();
+      else sync();
     },
   });
 
