@@ -57,6 +57,20 @@ test('an after photo framed on a before is shown beside it, and the sensors stop
   await screenshot(page, 'photos');
 });
 
+test('Done, pressed while a shot is being taken, waits for the photo to be saved', async (t) => {
+  const { page, firm, visit } = await atWork(stage, t);
+  await press(page, 'Take before photos');
+  await see(page, 'GPS ±15 m');
+  await page.locator('[aria-label="Take photo"]:enabled').waitFor();
+  await page.evaluate(() =>
+    ['Take photo', 'Done'].forEach((name) => document.querySelector(`[aria-label="${name}"]`).click()),
+  );
+
+  await page.getByRole('heading', { name: 'Before · 1' }).waitFor();
+  const [photo] = await receivedPhotos(firm.owner, visit, ({ length }) => length === 1);
+  assert.equal(photo.phase, 'before');
+});
+
 test('crew caption and discard their own photo, and one that was sent is hidden, not erased', async (t) => {
   const { page, firm, visit } = await atWork(stage, t);
   await press(page, 'Take before photos');

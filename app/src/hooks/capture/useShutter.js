@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { settleFixes, shotFacts } from '../../services/capture/shotFacts';
 import { useWorkspace } from '../useWorkspace';
@@ -36,9 +36,16 @@ export function useShutter({ visit, location, takePicture }) {
   }
 
   // Leaving would close the camera under a shot. One that then fails keeps the screen open to say so.
-  usePreventRemove(busy, async ({ data }) => {
-    if (!(await pending.current)) navigation.dispatch(data.action);
-  });
+  // usePreventRemove would redraw every navigator twice for each shot.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', async (event) => {
+        if (!pending.current) return;
+        event.preventDefault();
+        if (!(await pending.current)) navigation.dispatch(event.data.action);
+      }),
+    [navigation],
+  );
 
   // A write that fails here loses nothing: the wait for a fix ends by itself.
   const fresh = location.fix && location.latest;

@@ -7,7 +7,8 @@ import Thumbnail from './Thumbnail';
 export default function LastShot({ visit, userId, disabled }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const own = visit.photos.filter((photo) => photo.takenBy === userId);
+  // A draft has only its full-size original to show, which is worth decoding only if its stamp has to wait.
+  const own = visit.photos.filter((photo) => photo.takenBy === userId && (!photo.draft || photo.awaitsFix));
   if (own.length === 0) return null;
   const last = own.reduce((latest, photo) => (photo.takenAt >= latest.takenAt ? photo : latest));
 

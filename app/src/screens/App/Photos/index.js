@@ -1,7 +1,13 @@
 import { palette } from '../../../core/theme';
 import { EVERYONE, STAFF } from '../../../data/roles';
 
-const black = { headerShown: false, animation: 'fade', contentStyle: { backgroundColor: palette.black } };
+// Swiping back from the edge would fight with swiping between photos, and could not wait for a shot to be saved.
+const black = {
+  headerShown: false,
+  gestureEnabled: false,
+  animation: 'fade',
+  contentStyle: { backgroundColor: palette.black },
+};
 
 export const screens = [
   {
@@ -18,8 +24,7 @@ export const screens = [
     path: 'visits/:visitId/photos/:photoId',
     titleKey: 'photos.viewer.title',
     roles: EVERYONE,
-    // Swiping back from the edge would fight with swiping between photos.
-    options: { ...black, gestureEnabled: false },
+    options: black,
   },
   {
     name: 'Verify',

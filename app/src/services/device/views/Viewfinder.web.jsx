@@ -1,11 +1,12 @@
 // expo-camera's browser view asks for no size, which gives 640 × 480, and has no way to ask for more.
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { fitWithin, PHOTO_EDGE } from '@proof/domain/photo/photoSize';
-import { paintJpegs, startPhotoWorker } from '../painter/photoWorker.web';
+import { createPhotoWorker } from '../painter/photoWorker.web';
 
 const ORIGINAL_QUALITY = 0.95;
 const FULL_SENSOR = { facingMode: 'environment', width: { ideal: 4096 }, height: { ideal: 3072 }, resizeMode: 'none' };
 const filling = { position: 'absolute', width: '100%', height: '100%', objectFit: 'contain' };
+const worker = createPhotoWorker();
 
 export default function Viewfinder({ ref, area, torch, guide, onReady, onFailed }) {
   const video = useRef(null);
@@ -16,7 +17,7 @@ export default function Viewfinder({ ref, area, torch, guide, onReady, onFailed 
     async takePicture() {
       const picture = await createImageBitmap(video.current);
       const outputs = [{ ...fitWithin(picture, PHOTO_EDGE), quality: ORIGINAL_QUALITY }];
-      return (await paintJpegs({ picture, outputs }))[0];
+      return (await worker.paintJpegs({ picture, outputs }))[0];
     },
   }));
 
@@ -24,7 +25,7 @@ export default function Viewfinder({ ref, area, torch, guide, onReady, onFailed 
     let open = true;
     let camera;
     async function start() {
-      startPhotoWorker();
+      worker.start();
       const stream = await navigator.mediaDevices.getUserMedia({ video: FULL_SENSOR });
       [camera] = stream.getVideoTracks();
       if (!open) return camera.stop();
