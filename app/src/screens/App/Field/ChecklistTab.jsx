@@ -1,6 +1,6 @@
 import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { use, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { itemPhotoIds } from '@proof/domain/visit/checkOutGate';
@@ -11,8 +11,10 @@ import { space } from '../../../core/theme';
 import { useToast } from '../../../hooks/useToast';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import ItemNoteDialog from './ItemNoteDialog';
+import { VisitContext } from './VisitContext';
 
-export default function ChecklistTab({ visit }) {
+export default function ChecklistTab() {
+  const visit = use(VisitContext);
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { fieldWork } = useWorkspace();

@@ -1,43 +1,35 @@
-import { faCamera } from '@fortawesome/free-solid-svg-icons/faCamera';
-import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useTranslation } from 'react-i18next';
+import { useMemo } from 'react';
 import { View } from 'react-native';
-import WorkTabBar from '../../../components/organisms/WorkTabBar';
 import { layout } from '../../../styles/layout';
 import PhotosTab from '../Photos/PhotosTab';
 import CheckedInBar from './CheckedInBar';
 import ChecklistTab from './ChecklistTab';
-import CheckOutBar from './CheckOutBar';
+import { VisitContext } from './VisitContext';
+import WorkFoot from './WorkFoot';
 
 const Tabs = createBottomTabNavigator();
+const tabBar = (props) => <WorkFoot {...props} />;
 
 export default function WorkTabs({ visit, attendance }) {
-  const { t } = useTranslation();
-  const { checklist, photos } = visit;
-  const done = checklist.filter((item) => item.done).length;
-  const tabs = {
-    Photos: { icon: faCamera, label: t('field.photos'), count: String(photos.length) },
-    Checklist: { icon: faListCheck, label: t('field.checklist.title'), count: `${done}/${checklist.length}` },
-  };
-
-  const tabBar = ({ state, navigation }) => (
-    <WorkTabBar tabs={tabs} current={state.routes[state.index].name} onChange={navigation.navigate}>
-      <CheckOutBar visit={visit} />
-    </WorkTabBar>
+  const {
+    id,
+    site: { name: title },
+  } = visit;
+  const tabs = useMemo(
+    () => (
+      <Tabs.Navigator tabBar={tabBar} backBehavior="none" screenOptions={{ headerShown: false, title }}>
+        <Tabs.Screen name="Photos">{() => <PhotosTab visitId={id} />}</Tabs.Screen>
+        <Tabs.Screen name="Checklist" component={ChecklistTab} />
+      </Tabs.Navigator>
+    ),
+    [id, title],
   );
 
   return (
     <View style={layout.page}>
       <CheckedInBar visit={visit} checkIn={attendance.checkIn} />
-      <Tabs.Navigator
-        tabBar={tabBar}
-        backBehavior="none"
-        screenOptions={{ headerShown: false, title: visit.site.name }}
-      >
-        <Tabs.Screen name="Photos">{() => <PhotosTab visitId={visit.id} />}</Tabs.Screen>
-        <Tabs.Screen name="Checklist">{() => <ChecklistTab visit={visit} />}</Tabs.Screen>
-      </Tabs.Navigator>
+      <VisitContext value={visit}>{tabs}</VisitContext>
     </View>
   );
 }
