@@ -9,7 +9,7 @@ import { deferred } from './deferred';
 
 const loadWithGestures = async (name) => (await import('./gestureScreens')).gestureScreens[name]();
 
-export const StaffDrawer = deferred(() => loadWithGestures('StaffDrawer'));
+export const StaffDrawer = deferred(() => import('./StaffDrawer'));
 
 const SCREENS = [auth, field, office, outbox, photos, setup].flat().map((screen) => ({
   ...screen,

@@ -8,9 +8,9 @@ export function useNow() {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
     if (!inFront) return undefined;
-    const update = () => setNow(Date.now());
-    const timers = [setTimeout(update), setInterval(update, MINUTE)];
-    return () => timers.forEach(clearInterval);
-  }, [inFront]);
+    const age = Math.abs(Date.now() - now);
+    const timer = setTimeout(() => setNow(Date.now()), Math.max(0, MINUTE - age));
+    return () => clearTimeout(timer);
+  }, [inFront, now]);
   return now;
 }
