@@ -6,7 +6,7 @@ import { clockDisagrees } from '../src/visit/flags.js';
 import { quickVisit } from '../src/visit/newVisit.js';
 import { standingOn, visitInProgress } from '../src/visit/standing.js';
 import { minutesOnSite, stateAt } from '../src/visit/state.js';
-import { todaysVisits } from '../src/visit/today.js';
+import { partOfToday, todaysVisits } from '../src/visit/today.js';
 import { judgeFix } from '../src/visit/verdict.js';
 import { awaitedPhotoIds, withPhoto, withoutPhoto } from '../src/visit/visitPhotos.js';
 import {
@@ -118,6 +118,17 @@ test('Today reaches over midnight for a night shift', () => {
   const idsAt = (now) => todaysVisits(visits, { now, userId: ANA.id }).map(({ id }) => id);
   assert.deepEqual(idsAt('2030-03-05T01:00:00Z'), ['still open', 'last night', 'tonight']);
   assert.deepEqual(idsAt('2030-03-05T22:00:00Z'), ['still open', 'tonight', 'small hours']);
+});
+
+test("after midnight, Today keeps this shift's work and sets the next night's apart", () => {
+  const finished = { ...worked([[ANA, wholeJob(5, 30)]]), scheduledAt: '2030-03-04T20:00:00Z' };
+  const due = (scheduledAt) => plannedVisit({ scheduledAt, date: scheduledAt.slice(0, 10) });
+  const visits = [finished, due('2030-03-04T22:00:00Z'), due('2030-03-05T22:00:00Z')];
+  const person = { now: '2030-03-05T01:00:00Z', userId: ANA.id };
+  assert.deepEqual(
+    todaysVisits(visits, person).map((visit) => partOfToday(visit, person)),
+    ['over', 'due', 'later'],
+  );
 });
 
 test('a Quick Check-In starts from a site that has only a name and a position', () => {

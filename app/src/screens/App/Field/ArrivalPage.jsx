@@ -3,11 +3,11 @@ import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
-import { formatDate } from '@proof/domain/time/localTime';
 import ActionButton from '../../../components/atoms/ActionButton';
 import Page from '../../../components/molecules/Page';
 import SectionCard from '../../../components/molecules/SectionCard';
 import VisitBriefing from '../../../components/organisms/VisitBriefing';
+import { momentText } from '../../../helpers/visitTimes';
 import { useTodaysVisits } from '../../../hooks/field/useTodaysVisits';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useWorkspace } from '../../../hooks/useWorkspace';
@@ -17,16 +17,16 @@ import PresenceDialog from './PresenceDialog';
 export default function ArrivalPage({ visit }) {
   const { t, i18n } = useTranslation();
   const { fieldWork } = useWorkspace();
-  const { underWay, upcoming } = useTodaysVisits();
+  const { underWay, later, upcoming } = useTodaysVisits();
   const confirm = useConfirm();
   const [checkingIn, setCheckingIn] = useState(false);
 
   // A daily schedule lists the same site seven times, and the wrong row is an easy tap.
-  const meansToday = () =>
-    !upcoming.some(({ id }) => id === visit.id) ||
+  const meansNow = () =>
+    ![...later, ...upcoming].some(({ id }) => id === visit.id) ||
     confirm({
       title: t('field.arrival.earlyTitle'),
-      message: t('field.arrival.early', { date: formatDate(visit.date, i18n.language, 'long') }),
+      message: t('field.arrival.early', { moment: momentText(visit.scheduledAt, visit.site.offsets, i18n.language) }),
       confirmLabel: t('field.arrival.startEarly'),
     });
 
@@ -37,7 +37,7 @@ export default function ArrivalPage({ visit }) {
           icon={faLocationDot}
           label={t('field.checkIn.action')}
           disabled={Boolean(underWay)}
-          onPress={async () => setCheckingIn(await meansToday())}
+          onPress={async () => setCheckingIn(await meansNow())}
         />
       }
     >
