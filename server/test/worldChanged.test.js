@@ -116,10 +116,11 @@ test('phones that write at once overwrite nothing, and a colleague who checks ou
 });
 
 test('a wrong clock is flagged and refuses nothing', async () => {
-  const { ana, plan } = await openFirm();
+  const { hire, plan } = await openFirm();
   const flagsAfter = async (body, deviceTime) => {
-    const visit = await plan();
-    const done = await put(ana, visit, body(visit), { headers: deviceTime && { 'x-device-time': deviceTime } });
+    const person = await hire();
+    const visit = await plan({ crewIds: [person.id] });
+    const done = await put(person, visit, body(visit), { headers: deviceTime && { 'x-device-time': deviceTime } });
     return [done.state, ...done.flags];
   };
   const flagged = ['completed', 'clock_mismatch'];

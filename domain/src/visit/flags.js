@@ -12,6 +12,7 @@ export const VISIT_FLAGS = [
   'synced_late',
   'reused_photo',
   'photos_missing',
+  'required_undone',
 ];
 
 const CLOCK_TOLERANCE = 10 * MINUTE;

@@ -31,6 +31,8 @@ function changed(visit, item, tick, context) {
   const sentIds = (tick.photoIds ?? []).filter((id) => !isHiddenPhoto(visit, id));
   const withPhotos = (kept) => itemPhotoIds(visit, { ...item, photoIds: [...kept, ...sentIds] });
   const note = tick.note === undefined ? item.note : tick.note?.trim() || null;
+  // Its `done` is only what that phone showed, which says nothing against a colleague's tick.
+  if (tick.noteOnly) return { ...item, note: visit.checkOut ? (item.note ?? note) : note };
   const stamp = {
     at: new Date(tick.at).toISOString(),
     receivedAt: context.now,

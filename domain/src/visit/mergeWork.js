@@ -26,7 +26,10 @@ function stateOfStarted(visit) {
 export function withStateOfWork(visit) {
   if (!visit.checkIn) return visit;
   const state = stateOfStarted(visit);
-  return withFlag({ ...visit, state }, 'unfinished', state === 'cancelled' && !visit.cancelledAt);
+  const stated = withFlag({ ...visit, state }, 'unfinished', state === 'cancelled' && !visit.cancelledAt);
+  // The gate is judged as the phone saw it, so a change that it had not heard of can leave a gap.
+  const hasGap = state === 'completed' && visit.checklist.some(({ required, done }) => required && !done);
+  return withFlag(stated, 'required_undone', hasGap);
 }
 
 /**

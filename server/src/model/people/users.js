@@ -5,8 +5,11 @@ import { refusal } from '../../errors.js';
 import { named, updateRow, writeSetup } from '../setupRecords.js';
 import { linksOf, setTeamsOfUser, TEAMS_OF_USER } from '../teams/links.js';
 import { afterUserChange } from '../visits/followSetup.js';
+import { keepRevision } from '../visits/revisions.js';
 import { grantColumns, grantOf } from './grantColumns.js';
 import { presentUser } from './readUsers.js';
+
+const OFFICE_ROLES = ['owner', 'manager'];
 
 export const deactivation = (now) => ({ active: 0, deactivatedAt: now.toISOString() });
 export const REACTIVATION = { active: 1, deactivatedAt: null };
@@ -22,6 +25,9 @@ export const hasOtherActiveUser = async (db, user, roles) =>
 
 export async function saveUser(deps, trx, seq, before, columns) {
   const after = await updateRow(trx, 'users', before, columns);
+  if (OFFICE_ROLES.includes(before.role) && !OFFICE_ROLES.includes(after.role)) {
+    await keepRevision(deps, trx, seq, { id: before.id, role: before.role });
+  }
   await afterUserChange(deps, trx, seq, { before, after });
   return after;
 }
@@ -44,7 +50,7 @@ async function revokeWaysBack(trx, before, after) {
   const { id, companyId, email } = after;
   if (after.active !== before.active) await revokeInvitesWhere(trx, { companyId, email });
   if (!mayHaveLostReach(before, after)) return;
-  for (const role of ['owner', 'manager']) await revokeInvitesWhere(trx, { companyId, createdBy: id, role });
+  for (const role of OFFICE_ROLES) await revokeInvitesWhere(trx, { companyId, createdBy: id, role });
 }
 
 export const changeUser = (deps, actor, id, changes) =>

@@ -1,7 +1,7 @@
 import { millis } from '@proof/domain/time/localTime';
 import { clockDisagrees, flagIf } from '@proof/domain/visit/flags';
 import { mergeAction } from '@proof/domain/visit/mergeWork';
-import { stateAt } from '@proof/domain/visit/state';
+import { isOpen, stateAt } from '@proof/domain/visit/state';
 import { withChecklistOf, withClient, withSite } from './copySetup.js';
 import { heardFrom } from './heardFrom.js';
 import { knownToPhone, revisionOf, templateOnPhone } from './revisions.js';
@@ -30,6 +30,12 @@ async function freeze(trx, setup, visit, checkIn, context) {
   return flagIf(frozen, 'synced_late', !context.released && stateAt(visit, context.now) === 'missed');
 }
 
+/** A visit loses its site's notes when it closes, and work can open it again. */
+async function withNotesBack(setup, visit) {
+  if (!isOpen(visit) || visit.site.notes !== undefined) return visit;
+  return { ...visit, site: { ...visit.site, notes: (await setup.site(visit.siteId)).notes } };
+}
+
 /** Merges one action, judged by what its phone could have known. Throws the domain's WorkRefusal. */
 export async function applyAction(trx, setup, visit, action, context) {
   const starts = action.kind === 'checkIn' && !visit.checkIn;
@@ -37,5 +43,6 @@ export async function applyAction(trx, setup, visit, action, context) {
   const known = await knownToPhone(trx, setup, ready, action, context);
   const merged = mergeAction(ready, action, { ...context, known });
   if (merged === visit) return visit;
-  return heardFrom(merged, { userId: context.user.id, deviceTime: context.deviceTime, now: context.now });
+  const { user, deviceTime, now } = context;
+  return heardFrom(await withNotesBack(setup, merged), { userId: user.id, deviceTime, now });
 }

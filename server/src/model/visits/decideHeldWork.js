@@ -6,6 +6,7 @@ import { afterVisitWork } from '../reports/followVisit.js';
 import { applyAction } from './applyAction.js';
 import { withCrew } from './copySetup.js';
 import { managedVisit } from './findVisit.js';
+import { followOverlaps } from './overlap.js';
 import { setupReader } from './setupReader.js';
 import { saveVisit, withInternal } from './store.js';
 
@@ -31,14 +32,17 @@ const decide = (deps, trx, actor, { visitId, digest }, status) =>
     .execute();
 
 /** Null when the visit's rules still turn the action down. Not even a release bends the check-out gate. */
-async function letIn(deps, trx, setup, visit, row) {
+async function letIn(deps, trx, seq, setup, visit, row) {
   const { work, ...sent } = JSON.parse(row.body);
+  // A PDF that comes with held work is not kept, so none is waited for.
+  if (row.kind === 'checkOut') work.reportFrom = 'server';
   if (row.kind === 'photo') return releaseHeldPhoto(deps, trx, visit, work);
   const context = { ...sent, user: { id: row.userId, name: row.userName }, now: row.receivedAt, released: true };
   // Taking in the news that someone was there takes the cancellation back.
   const open = row.kind === 'tick' ? visit : withStateOfWork({ ...visit, cancelledAt: null });
   try {
-    return await applyAction(trx, setup, open, { kind: row.kind, work }, context);
+    const after = await applyAction(trx, setup, open, { kind: row.kind, work }, context);
+    return await followOverlaps(deps, trx, seq, { before: open, after }, context);
   } catch (error) {
     if (error instanceof WorkRefusal) return null;
     throw error;
@@ -49,7 +53,7 @@ async function release(deps, trx, seq, actor, visit, rows) {
   const setup = setupReader(trx, visit.companyId);
   let merged = visit.internal.quickBy && !visit.checkIn ? await withCrew(setup, visit) : visit;
   for (const row of KINDS_IN_ORDER.flatMap((kind) => rows.filter((each) => each.kind === kind))) {
-    const next = await letIn(deps, trx, setup, merged, row);
+    const next = await letIn(deps, trx, seq, setup, merged, row);
     await decide(deps, trx, actor, row, next ? 'released' : 'dismissed');
     merged = next ?? merged;
   }

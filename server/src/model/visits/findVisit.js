@@ -1,7 +1,8 @@
 import { isOverdue, stateAt } from '@proof/domain/visit/state';
 import { managesVisit, readsVisit } from '../../access/visits.js';
 import { refusal } from '../../errors.js';
-import { loadVisit } from './store.js';
+import { hasHeldOffice } from './revisions.js';
+import { loadVisit, withInternal } from './store.js';
 
 export async function readableVisit(db, actor, id) {
   const visit = await loadVisit(db, id);
@@ -24,6 +25,13 @@ function wasEverGiven(actor, visit) {
   if (actor.companyId !== visit.companyId) return false;
   if (managesVisit({ ...actor, active: true }, visit)) return true;
   return visit.crewIds.includes(actor.userId) || visit.internal.formerCrewIds.includes(actor.userId);
+}
+
+/** A manager can work a visit unassigned, and lose it before that is sent. Only a phone that had it names its version. */
+export async function withFormerManager(db, actor, visit, seen) {
+  const hadIt = actor.companyId === visit.companyId && seen?.visitVersion > 0;
+  if (!hadIt || wasEverGiven(actor, visit) || !(await hasHeldOffice(db, actor))) return visit;
+  return withInternal(visit, { formerCrewIds: [...visit.internal.formerCrewIds, actor.userId] });
 }
 
 /** Why this person's work on the visit must wait for a manager, or null. Someone who never had the visit gets 404. */

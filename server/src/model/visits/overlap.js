@@ -1,3 +1,4 @@
+import { addDaysToDate, localDate } from '@proof/domain/time/localTime';
 // One visit in progress a person. Offline visits arrive in any order, so they are judged by their recorded times.
 import { arrivesLate, withFlag } from '@proof/domain/visit/flags';
 import { attendanceOf, departureOf, visitInProgress } from '@proof/domain/visit/standing';
@@ -12,13 +13,26 @@ function overlaps(first, second) {
 
 const withOverlaps = (visit, list) => withFlag(withInternal(visit, { overlaps: list }), 'overlap', list.length > 0);
 
-/** Refuses a live check-in while its person is on another visit, and flags a late one that overlaps it. */
-export async function judgeOverlap(trx, visit, { user, now, deviceTime }) {
+/** The other visits that a person is on, and with `ended` also those of the days around this one that they have left. */
+async function* otherVisits(trx, visit, crewId, { ended }) {
+  for await (const other of eachVisit(trx, visit.companyId, { state: 'in_progress', crewId })) {
+    if (other.id !== visit.id && visitInProgress([other], crewId)) yield other;
+  }
+  if (!ended) return;
+  const day = localDate(attendanceOf(visit, crewId).checkIn.at, visit.site.offsets);
+  const around = { crewId, from: addDaysToDate(day, -1), to: addDaysToDate(day, 1) };
+  for await (const other of eachVisit(trx, visit.companyId, around)) {
+    const attendance = attendanceOf(other, crewId);
+    if (other.id !== visit.id && attendance?.checkIn && departureOf(attendance)) yield other;
+  }
+}
+
+/** Refuses a live check-in while its person is on another visit, and flags a late one that overlaps any other. */
+async function judgeOverlap(trx, visit, { user, now, deviceTime, released }) {
   const own = attendanceOf(visit, user.id);
-  const late = arrivesLate(own.checkIn.at, now) || (Boolean(deviceTime) && arrivesLate(own.checkIn.at, deviceTime));
+  const late = released || [now, deviceTime].some((sentAt) => sentAt && arrivesLate(own.checkIn.at, sentAt));
   let judged = visit;
-  for await (const other of eachVisit(trx, visit.companyId, { state: 'in_progress', crewId: user.id })) {
-    if (other.id === visit.id || !visitInProgress([other], user.id)) continue;
+  for await (const other of otherVisits(trx, visit, user.id, { ended: late })) {
     if (!overlaps(own, attendanceOf(other, user.id))) continue;
     if (!late) throw refusal('visit_in_progress', { details: { visitId: other.id } });
     judged = withOverlaps(judged, [...(judged.internal.overlaps ?? []), { userId: user.id, visitId: other.id }]);
@@ -27,7 +41,7 @@ export async function judgeOverlap(trx, visit, { user, now, deviceTime }) {
 }
 
 /** Once a person's departure is known, takes back the overlaps that were only the order of arrival. */
-export async function reviewOverlaps(deps, trx, seq, visit, userId) {
+async function reviewOverlaps(deps, trx, seq, visit, userId) {
   const own = attendanceOf(visit, userId);
   let reviewed = visit;
   if (!own.checkIn) return reviewed;
@@ -45,4 +59,11 @@ export async function reviewOverlaps(deps, trx, seq, visit, userId) {
     }
   }
   return reviewed;
+}
+
+/** Call once a person's work has been merged. Gives `after`, judged for any arrival or departure that is new in it. */
+export async function followOverlaps(deps, trx, seq, { before, after }, context) {
+  const [was, is] = [before, after].map((visit) => attendanceOf(visit, context.user.id));
+  const judged = is?.checkIn && !was?.checkIn ? await judgeOverlap(trx, after, context) : after;
+  return departureOf(is) && !departureOf(was) ? reviewOverlaps(deps, trx, seq, judged, context.user.id) : judged;
 }

@@ -1,13 +1,13 @@
 import { actionsIn } from '@proof/domain/visit/mergeWork';
 import { WorkRefusal } from '@proof/domain/visit/refusal';
-import { attendanceOf, departureOf } from '@proof/domain/visit/standing';
+import { attendanceOf } from '@proof/domain/visit/standing';
 import { readsVisit } from '../../access/visits.js';
 import { refusal } from '../../errors.js';
 import { afterVisitWork } from '../reports/followVisit.js';
 import { applyAction } from './applyAction.js';
-import { holdCauseFor } from './findVisit.js';
+import { holdCauseFor, withFormerManager } from './findVisit.js';
 import { holdActions } from './heldWork.js';
-import { judgeOverlap, reviewOverlaps } from './overlap.js';
+import { followOverlaps } from './overlap.js';
 import { saveVisit, withInternal } from './store.js';
 import { logWork, siftRepeats } from './workLog.js';
 
@@ -30,7 +30,6 @@ function asAnswer({ code, field, missing, label }) {
 
 async function mergeActions(deps, trx, seq, setup, visit, actions, context) {
   const userId = context.user.id;
-  const before = attendanceOf(visit, userId);
   let merged = visit;
   try {
     for (const action of actions) merged = await applyAction(trx, setup, merged, action, context);
@@ -39,19 +38,18 @@ async function mergeActions(deps, trx, seq, setup, visit, actions, context) {
   }
   await logWork(trx, seq, visit.id, actions, context);
 
-  const after = attendanceOf(merged, userId);
-  if (after?.checkIn && !before?.checkIn) {
-    const heldCheckIns = { ...merged.internal.heldCheckIns, [userId]: undefined };
-    merged = await judgeOverlap(trx, withInternal(merged, { heldCheckIns }), context);
+  if (attendanceOf(merged, userId)?.checkIn && !attendanceOf(visit, userId)?.checkIn) {
+    merged = withInternal(merged, { heldCheckIns: { ...merged.internal.heldCheckIns, [userId]: undefined } });
   }
-  if (departureOf(after) && !departureOf(before)) merged = await reviewOverlaps(deps, trx, seq, merged, userId);
+  merged = await followOverlaps(deps, trx, seq, { before: visit, after: merged }, context);
   return merged === visit ? visit : afterVisitWork(deps, trx, seq, merged);
 }
 
 /** Takes the field work in a request. Gives the saved `visit`, and whether its sender gets only a `receipt`. */
 export async function recordWork(deps, trx, seq, { setup, actor, visit, body, deviceTime }) {
   const now = deps.clock.now();
-  const cause = holdCauseFor(actor, visit, now, body);
+  const given = await withFormerManager(trx, actor, visit, body.seen);
+  const cause = holdCauseFor(actor, given, now, body);
   const { fresh, repeated } = await siftRepeats(trx, visit.id, actor.userId, actionsIn(body));
   const repeatsHeldWork = repeated.includes('held') || repeated.includes('dismissed');
   if (fresh.length === 0) return { visit, receipt: repeatsHeldWork || !readsVisit(actor, visit) };
@@ -61,7 +59,7 @@ export async function recordWork(deps, trx, seq, { setup, actor, visit, body, de
   const freshCheckIn = fresh.some(({ kind }) => kind === 'checkIn');
   const holdFor = cause ?? (freshCheckIn ? null : visit.internal.heldCheckIns[actor.userId]);
   const changed = holdFor
-    ? await holdActions(trx, seq, visit, fresh, context, holdFor)
+    ? await holdActions(trx, seq, given, fresh, context, holdFor)
     : await mergeActions(deps, trx, seq, setup, visit, fresh, context);
   return { visit: await saveVisit(deps, trx, seq, visit, changed), receipt: Boolean(holdFor) };
 }
