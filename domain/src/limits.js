@@ -7,3 +7,4 @@ export const MOST_PHOTOS = 60;
 export const PHOTO_PHASES = ['before', 'during', 'after'];
 export const REQUIRED_PHASES = ['before', 'after'];
 export const SCHEDULE_HORIZON_DAYS = 60;
+export const CODE_DIGITS = { usual: 6, long: 16 };

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
-import { DAY, MINUTE } from '@proof/domain/time/localTime';
+import { DAY, HOUR, MINUTE } from '@proof/domain/time/localTime';
 import { createServer } from '../src/createServer.js';
 import { memoryMailer } from '../src/external/mail/memoryMailer.js';
 import { caller } from './support/caller.js';
@@ -72,6 +72,32 @@ test('codes that nobody uses are limited across processes, and the last one stil
   await refused(answer, 429, 'rate_limited');
   assert.equal(answer.headers.get('retry-after'), '900');
   await elsewhere.post('/auth/verify', { email, code });
+  await askForCode(email);
+});
+
+test('someone who uses up and guesses at the codes of an address cannot keep its owner out', async () => {
+  const owner = await signUpOwner(server);
+  const { email } = owner;
+  const start = () => server.anonymous.send('POST', '/auth/start', { email });
+  const longCodes = () =>
+    server.mail.flatMap(({ to, text }) => (to === email && text.match(/\d{4}( \d{4}){3}/)?.[0]) || []);
+  async function pester() {
+    for (let asked = 0; asked < 12; asked += 1) await start();
+    for (const guess of ['000000', '0'.repeat(16)])
+      await Promise.all([1, 2, 3, 4, 5, 6].map(() => verify(email, guess)));
+  }
+
+  await pester();
+  server.clock.advance(HOUR + 1);
+  await refused(verify(email, longCodes()[0]), 400, 'wrong_code');
+  await pester();
+  const { status, body } = await start();
+  assert.deepEqual([status, body.error.details, longCodes().length], [429, { longCode: true }, 2]);
+
+  await refused(verify(freshEmail(), longCodes()[1]), 400, 'wrong_code');
+  const { token } = (await verify(email, longCodes()[1])).body;
+  assert.equal((await caller(server, token).get('/me')).user.id, owner.id);
+  await refused(verify(email, longCodes()[1]), 400, 'wrong_code');
   await askForCode(email);
 });
 

@@ -1,13 +1,16 @@
+import { CODE_DIGITS } from '../limits.js';
 import { choice, email, formatted, id, record, text } from './fields.js';
 import { LONGEST } from './lengths.js';
 
-const code = formatted(
-  'not_a_code',
-  (value) => /^\d{6}$/.test(value),
-  (typed) => typed.normalize('NFKC').replace(/[\s.-]/g, ''),
-);
+const code = (problem, lengths) =>
+  formatted(
+    problem,
+    (value) => /^\d+$/.test(value) && lengths.includes(value.length),
+    (typed) => typed.normalize('NFKC').replace(/[\s.-]/g, ''),
+  ).required();
 
 export const signInStart = record({ email: email().required(), language: choice(['en', 'es']) });
-export const signInVerify = record({ email: email().required(), code: code.required() });
+export const signInVerify = record({ email: email().required(), code: code('not_a_code', Object.values(CODE_DIGITS)) });
+export const longCodeEntry = record({ code: code('not_a_long_code', [CODE_DIGITS.long]) });
 export const companyChoice = record({ companyId: id().required() });
 export const ownProfile = record({ name: text(LONGEST.name).required() });

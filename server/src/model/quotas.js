@@ -35,9 +35,13 @@ async function spend(trx, name, amount, { most, per }, now) {
   return { allowed: false, retryAfterS: Math.ceil((millis(resetsAt) - now) / 1000) };
 }
 
-/** Counts one use of a quota by a subject, such as an email or a network address, or throws 429. */
-export async function spendQuota({ clock }, trx, quota, subject, code = 'rate_limited') {
-  const { allowed, retryAfterS } = await spend(trx, `${quota} ${subject}`, 1, QUOTAS[quota], clock.now());
+/** Counts one use of a quota by a subject, such as an email or a network address. Gives `{allowed, retryAfterS}`. */
+export const trySpending = ({ clock }, trx, quota, subject) =>
+  spend(trx, `${quota} ${subject}`, 1, QUOTAS[quota], clock.now());
+
+/** The same, but throws 429 where that is not allowed. */
+export async function spendQuota(deps, trx, quota, subject, code = 'rate_limited') {
+  const { allowed, retryAfterS } = await trySpending(deps, trx, quota, subject);
   if (!allowed) throw refusal(code, { retryAfterS });
 }
 

@@ -1,17 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { signInVerify } from '@proof/domain/schemas/accounts';
+import { longCodeEntry, signInVerify } from '@proof/domain/schemas/accounts';
 import ActionButton from '../../components/atoms/ActionButton';
 import InlineForm from '../../components/form/InlineForm';
 import TextField from '../../components/form/TextField';
 import { useToast } from '../../hooks/useToast';
 import AuthPage from './AuthPage';
 
-const schema = signInVerify.pick(['code']);
+const KINDS = {
+  usual: { schema: signInVerify.pick(['code']), message: 'auth.code.message' },
+  long: { schema: longCodeEntry, message: 'auth.code.longMessage' },
+};
 
-export default function CodeStep({ request, send, verify, startAgain }) {
+export default function CodeStep({ request, sent, send, verify, startAgain }) {
   const { t } = useTranslation();
   const { showDone, showError } = useToast();
-  const sendAgain = () => send(request).then(() => showDone(t('auth.code.resent')), showError);
+  const { schema, message } = KINDS[sent];
+  const sendAgain = () => send(request).then((kind) => kind === 'usual' && showDone(t('auth.code.resent')), showError);
 
   async function type({ setFieldValue, submitForm, isSubmitting }, code) {
     await setFieldValue('code', code);
@@ -19,7 +23,7 @@ export default function CodeStep({ request, send, verify, startAgain }) {
   }
 
   return (
-    <AuthPage title={t('auth.code.title')} message={t('auth.code.message', { email: request.email })}>
+    <AuthPage title={t('auth.code.title')} message={t(message, { email: request.email })}>
       <InlineForm initialValues={{ code: '' }} schema={schema} onSubmit={verify} submitLabel={t('auth.signIn')}>
         {(form) => (
           <TextField
@@ -33,7 +37,7 @@ export default function CodeStep({ request, send, verify, startAgain }) {
           />
         )}
       </InlineForm>
-      <ActionButton kind="plain" label={t('auth.code.resend')} onPress={sendAgain} />
+      {sent === 'usual' && <ActionButton kind="plain" label={t('auth.code.resend')} onPress={sendAgain} />}
       <ActionButton kind="plain" label={t('auth.code.otherEmail')} onPress={startAgain} />
     </AuthPage>
   );

@@ -4,6 +4,7 @@ import { readUser } from '../people/readUsers.js';
 import { deactivation, hasOtherActiveUser, revokeInvitesWhere, saveUser } from '../people/users.js';
 import { writeSetup } from '../setupRecords.js';
 import { setLinks, TEAMS_OF_USER } from '../teams/links.js';
+import { forgetCodes } from './codes.js';
 import { listCompanies, listPendingInvites, usersOf } from './memberships.js';
 
 export async function describeAccount(deps, actor) {
@@ -61,7 +62,8 @@ export async function deleteAccount(deps, { email }) {
     });
   }
   await deps.db.write(async (trx) => {
-    for (const table of ['sessions', 'signInCodes', 'invites']) {
+    await forgetCodes(trx, email);
+    for (const table of ['sessions', 'invites']) {
       await trx.deleteFrom(table).where('email', '=', email).execute();
     }
   });

@@ -1,15 +1,11 @@
-import { randomInt } from 'node:crypto';
-import { MINUTE, instantAfter } from '@proof/domain/time/localTime';
-import { hashOfSecret, newToken } from '../../access/tokens.js';
 import { invalid, refusal } from '../../errors.js';
 import { refusalsOf } from '../../external/mail/failures.js';
-import { signInEmail } from '../emails/accountEmails.js';
-import { refundQuotas, resetQuotas, spendQuota } from '../quotas.js';
+import { longCodeEmail, signInEmail } from '../emails/accountEmails.js';
+import { refundQuotas, resetQuotas, spendQuota, trySpending } from '../quotas.js';
+import { LONG_CODE, USUAL_CODE, issueCode, redeemCode, withdrawCode } from './codes.js';
 import { languageOf } from './memberships.js';
 import { openSession, usualUserId } from './sessions.js';
 
-const CODE_LIFE = 10 * MINUTE;
-const MOST_TRIES = 5;
 const UNUSED_CODE_QUOTAS = ['unusedCodes', 'unusedCodesDaily'];
 
 async function mailCode({ mailer, log }, email, message) {
@@ -24,53 +20,40 @@ async function mailCode({ mailer, log }, email, message) {
   }
 }
 
-function storeCode(trx, email, code, now) {
-  const salt = newToken();
-  const expiresAt = instantAfter(now, CODE_LIFE);
-  const stored = { salt, codeHash: hashOfSecret(salt + code), tries: 0, expiresAt };
-  return trx
-    .insertInto('signInCodes')
-    .values({ email, ...stored })
-    .onConflict((conflict) => conflict.column('email').doUpdateSet(stored))
-    .execute();
+/** A usual `code`, or once the address has had its fill of those, the wait for more and a long code if it has none. */
+async function nextCode(deps, trx, email, address) {
+  const now = deps.clock.now();
+  await spendQuota(deps, trx, 'codesByAddress', address);
+  for (const quota of UNUSED_CODE_QUOTAS) {
+    const { allowed, retryAfterS } = await trySpending(deps, trx, quota, email);
+    if (allowed) continue;
+    return { kind: LONG_CODE, code: await issueCode(trx, LONG_CODE, email, now, { keepLive: true }), retryAfterS };
+  }
+  return { kind: USUAL_CODE, code: await issueCode(trx, USUAL_CODE, email, now) };
 }
 
-/** Mails a new code, which replaces any earlier one. */
-export async function startSignIn(deps, { email, language }, address) {
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const message = signInEmail(language ?? (await languageOf(deps.db.read, email)), code);
-  await deps.db.write(async (trx) => {
-    await spendQuota(deps, trx, 'codesByAddress', address);
-    for (const quota of UNUSED_CODE_QUOTAS) await spendQuota(deps, trx, quota, email);
-    await storeCode(trx, email, code, deps.clock.now());
-  });
+async function deliverCode(deps, { email, language }, { kind, code }) {
+  const compose = kind === USUAL_CODE ? signInEmail : longCodeEmail;
   try {
-    await mailCode(deps, email, message);
+    await mailCode(deps, email, compose(language ?? (await languageOf(deps.db.read, email)), code));
   } catch (error) {
     // Asking again during an outage must not lock anyone out. A code that was guessed at stays counted.
     await deps.db.write(async (trx) => {
-      const unused = trx.deleteFrom('signInCodes').where((eb) => eb.and({ email, tries: 0 }));
-      if (await unused.returning('email').executeTakeFirst()) await refundQuotas(trx, UNUSED_CODE_QUOTAS, email);
+      const withdrawn = await withdrawCode(trx, kind, email);
+      if (withdrawn && kind === USUAL_CODE) await refundQuotas(trx, UNUSED_CODE_QUOTAS, email);
     });
     throw error;
   }
   deps.onSignInCode?.(email, code);
-  return { sent: true };
 }
 
-// The try is counted and the row locked in one statement, so guesses sent together share the five tries.
-async function redeemCode(trx, { email, code }, now) {
-  const stored = await trx
-    .updateTable('signInCodes')
-    .set((eb) => ({ tries: eb('tries', '+', 1) }))
-    .where('email', '=', email)
-    .where('tries', '<', MOST_TRIES)
-    .where('expiresAt', '>', now.toISOString())
-    .returning(['salt', 'codeHash'])
-    .executeTakeFirst();
-  if (!stored || stored.codeHash !== hashOfSecret(stored.salt + code)) return false;
-  await trx.deleteFrom('signInCodes').where('email', '=', email).execute();
-  return true;
+/** Mails a new code, which replaces any earlier one. Past the limit it refuses, having mailed a long code instead. */
+export async function startSignIn(deps, request, address) {
+  const { retryAfterS, ...next } = await deps.db.write((trx) => nextCode(deps, trx, request.email, address));
+  if (next.code) await deliverCode(deps, request, next);
+  if (next.kind === USUAL_CODE) return { sent: true };
+  const message = 'Too many codes were asked for. Sign in with the long code that was mailed in the last hour';
+  throw refusal('rate_limited', { message, details: { longCode: true }, retryAfterS });
 }
 
 export async function finishSignIn(deps, { email, code }, address) {

@@ -24,6 +24,16 @@ export function signInEmail(language, code) {
   };
 }
 
+export function longCodeEmail(language, code) {
+  const { longCodeSubject, longCodeIntro, longCodeNote } = WORDS[language];
+  const grouped = code.match(/\d{4}/g).join(' ');
+  return {
+    subject: longCodeSubject,
+    text: [longCodeIntro, grouped, longCodeNote].join('\n\n'),
+    html: page(language, longCodeIntro, markup`<b style="font-size:26px">${grouped}</b>`, longCodeNote),
+  };
+}
+
 export function inviteEmail({ name, language, brandColor }, { email, role }, publicUrl) {
   const words = WORDS[language];
   const [subject, intro, label, url] =

@@ -3,6 +3,11 @@ export const WORDS = {
     codeSubject: (code) => `${code} is your Proof Service sign-in code`,
     codeIntro: 'Enter this code to sign in to Proof Service:',
     codeNote: 'It works once, for 10 minutes. If you did not ask for it, you can ignore this email.',
+    longCodeSubject: 'Your long Proof Service sign-in code',
+    longCodeIntro:
+      'Many sign-in codes were asked for with your address, so for now Proof Service asks for this longer one:',
+    longCodeNote:
+      'It works once, for an hour. If you did not ask for it, you can ignore this email. Give it to nobody.',
     staffSubject: (company) => `Join ${company} on Proof Service`,
     staffIntro: (company) => `${company} has invited you to join its team on Proof Service.`,
     staffButton: 'Open Proof Service',
@@ -16,6 +21,11 @@ export const WORDS = {
     codeSubject: (code) => `${code} es tu código de acceso a Proof Service`,
     codeIntro: 'Escribe este código para entrar en Proof Service:',
     codeNote: 'Sirve una sola vez, durante 10 minutos. Si no lo pediste, puedes ignorar este correo.',
+    longCodeSubject: 'Tu código largo de acceso a Proof Service',
+    longCodeIntro:
+      'Se han pedido muchos códigos con tu dirección, así que por ahora Proof Service pide este más largo:',
+    longCodeNote:
+      'Sirve una sola vez, durante una hora. Si no lo pediste, puedes ignorar este correo. No se lo des a nadie.',
     staffSubject: (company) => `Únete a ${company} en Proof Service`,
     staffIntro: (company) => `${company} te invita a unirte a su equipo en Proof Service.`,
     staffButton: 'Abrir Proof Service',
