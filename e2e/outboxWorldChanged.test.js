@@ -52,9 +52,7 @@ async function assertHeldUntilReleased(day, photoIds) {
   assert.ok(held.flags.includes('held'));
   assert.equal(held.checkIn, null);
   assert.deepEqual(await day.reportEmails(), []);
-  assert.deepEqual(day.phone.outbox.summary().heldAt, ['North Plaza']);
   await day.owner.post(`/visits/${day.visitId}/release`);
-  server.clock.advance(11 * MINUTE);
   await assertProved(day, photoIds);
 }
 
@@ -67,12 +65,33 @@ test('the visit became missed: a check-in made in time overturns it', async () =
   assert.deepEqual((await assertProved(day, photoIds)).flags, ['synced_late']);
 });
 
+test("a note written offline does not undo a colleague's tick", async () => {
+  const day = await twoOfflinePhones();
+  const [ticker, writer] = day.phones;
+  const [bins, lobby] = day.template.items.map(({ id }) => id);
+  await ticker.work.tick(day.visitId, { itemId: bins, done: true });
+  server.clock.advance(MINUTE);
+  await writer.work.tick(day.visitId, { itemId: bins, note: 'One lid is broken' });
+  await writer.work.tick(day.visitId, { itemId: lobby, done: true });
+  await writer.work.tick(day.visitId, { itemId: lobby, note: 'Still wet' });
+  for (const phone of day.phones) await handIn(phone);
+  assert.deepEqual(
+    (await day.read(day.visitId)).checklist.map(({ done, note }) => `${done} ${note}`),
+    ['true One lid is broken', 'true Still wet'],
+  );
+});
+
 test('the visit was cancelled', async () => {
   const day = await offlinePhone();
   const photoIds = await wholeVisit(day.phone, day.visitId);
   await day.owner.put(`/visits/${day.visitId}`, { state: 'cancelled' });
   await handIn(day.phone);
+  await day.phone.restart();
   assert.equal(day.phone.work.visit(day.visitId).state, 'cancelled');
+  assert.deepEqual(day.phone.outbox.summary().heldAt, ['North Plaza']);
+  await day.phone.outbox.dismissHeld();
+  await day.phone.restart();
+  assert.deepEqual(day.phone.outbox.summary().heldAt, []);
   await assertHeldUntilReleased(day, photoIds);
 });
 

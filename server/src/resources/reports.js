@@ -4,7 +4,7 @@ import { sendFile } from '../http/sendFile.js';
 import { withUpload } from '../http/withUpload.js';
 import { listDeliveries } from '../model/reports/deliveries.js';
 import { downloadReport } from '../model/reports/downloadReport.js';
-import { MOST_PDF_BYTES, receiveDevicePdf } from '../model/reports/receiveDevicePdf.js';
+import { MOST_PDF_BYTES, leaveReportToServer, receiveDevicePdf } from '../model/reports/receiveDevicePdf.js';
 import { resendReport } from '../model/reports/resendReport.js';
 import { verifyChecksum } from '../model/verify.js';
 import { visitForWork } from '../model/visits/findVisit.js';
@@ -23,6 +23,17 @@ export const routes = [
         { schema: reportUploadSchema, mostBytes: MOST_PDF_BYTES },
         ({ evidenceHash }, bytes) => receiveDevicePdf(deps, { actor, visitId, evidenceHash, bytes }),
       );
+      if (answer.held) reply.code(202);
+      return answer;
+    },
+  },
+  {
+    method: 'POST',
+    url: '/visits/:id/report/build',
+    access: 'handIn',
+    summary: 'Say that no PDF will come from the phone, so that the server builds the report without waiting',
+    async handler({ deps, actor, params, reply }) {
+      const answer = await leaveReportToServer(deps, actor, params.id);
       if (answer.held) reply.code(202);
       return answer;
     },

@@ -172,6 +172,7 @@ const EVIDENCE = {
     on: 'doneVisit',
     form: () => ({ file: Buffer.from('%PDF-1.4\n%%EOF') }),
   },
+  'POST /visits/:id/report/build': { who: HANDING_IN, on: 'doneVisit' },
   'GET /visits/:id/report': { who: MEMBERS, on: 'doneVisit' },
   'POST /visits/:id/report/resend': { who: OFFICE, on: 'doneVisit', body: () => ({}) },
   'GET /visits/:id/deliveries': { who: OFFICE, on: 'doneVisit' },

@@ -61,6 +61,7 @@ export function fieldWorkApi({ http, clock }, { serverUrl, token }) {
     },
     me: async () => answer(await get('/me'), (data) => 'user' in data),
     visit: async (id) => answer(await get(`/visits/${id}`), naming(id)),
+    photo: async (id) => answer(await get(`/photos/${id}`), naming(id)),
     visitChanges: async (params) =>
       answer(await get('/visits', { ...params, limit: FEED_PAGE }), (data) => data.removed),
     setupChanges: async (since) => answer(await get('/offline-copy', { since }), (data) => data.sites),
@@ -77,5 +78,7 @@ export function fieldWorkApi({ http, clock }, { serverUrl, token }) {
       ),
     sendReport: async (visitId, fields, filePart, transfer) =>
       answer(await upload(`/visits/${visitId}/report`, fields, filePart, transfer), naming(visitId)),
+    askForReport: async (visitId, { signal }) =>
+      answer(await call('POST', `/visits/${visitId}/report/build`, { data: {}, signal }), naming(visitId)),
   };
 }

@@ -3,21 +3,21 @@ import { countItems, groupItems } from './overview.js';
 import { renewed } from './retries.js';
 
 /** What the banner and the Outbox screen show and do. */
-export function outboxControls({ queue, exchange }) {
+export function outboxControls({ queue, heldNotice, exchange }) {
   const { sender } = exchange;
   let summary = {};
 
   return {
     sendNow: exchange.sendNow,
+    dismissHeld: heldNotice.clear,
     groups: () => groupItems(queue, sender.flights()),
 
     /** The same object for as long as nothing in it changes. */
     summary() {
-      const { online, heldAt } = exchange.status();
       const next = {
         ...countItems(queue),
-        online,
-        heldAt,
+        online: exchange.status().online,
+        heldAt: heldNotice.siteNames(),
         sending: sender.flights().length > 0,
         paused: sender.isPaused(),
       };

@@ -6,12 +6,14 @@ export const isUpload = (item) => item.kind === 'photo' || item.kind === 'report
 export const isUnsent = (item) => item.status !== 'sent';
 export const isFailed = (item) => item.status === 'failed';
 
-/** One `PUT /visits/:id` body for a run of a visit's items. A later tick of an item replaces the earlier, but for its note. */
+/** One `PUT /visits/:id` body for a run of a visit's items. Each checklist item keeps its last tick and its last note. */
 export function bodyOf(items) {
   const body = Object.assign({}, ...items.map(({ payload }) => payload));
   const ticks = new Map();
   for (const tick of items.flatMap(({ payload }) => payload.checklist ?? [])) {
-    ticks.set(tick.itemId, { ...tick, note: tick.note === undefined ? ticks.get(tick.itemId)?.note : tick.note });
+    const earlier = ticks.get(tick.itemId);
+    const latest = tick.noteOnly && earlier && !earlier.noteOnly ? earlier : tick;
+    ticks.set(tick.itemId, { ...latest, note: tick.note === undefined ? earlier?.note : tick.note });
   }
   return ticks.size ? { ...body, checklist: [...ticks.values()] } : body;
 }

@@ -29,11 +29,12 @@ export function createSender({ queue, deliver, siblings, clock, onChange, onDeli
   // Read again from storage, where another tab may have sent or changed it. A photo is marked before it is tried,
   // since from then on the server may have it.
   const claim = ({ id }) =>
-    queue.update(id, (item) => (item.kind === 'photo' && !item.tried ? { ...item, tried: true } : item));
+    queue.advance(id, (item) => (item.kind === 'photo' && !item.tried ? { ...item, tried: true } : item));
 
   async function recordFailure(items, failure, early) {
     const verdict = judgeFailure(failure);
-    const change = (changed) => queue.update(items[0].id, (item) => (item.status === 'pending' ? changed(item) : item));
+    const change = (changed) =>
+      queue.advance(items[0].id, (item) => (item.status === 'pending' ? changed(item) : item));
     if (verdict === 'signed_out') state = state === 'running' ? 'paused' : state;
     else if (verdict !== 'refused') await change((item) => postponed(item, failure, { now: clock.now(), early }));
     // Sent one by one, only the item at fault fails.
@@ -52,10 +53,10 @@ export function createSender({ queue, deliver, siblings, clock, onChange, onDeli
       onChange();
     };
     try {
-      const answer = await deliver(items, { signal: flight.stop.signal, onProgress });
+      await deliver(items, { signal: flight.stop.signal, onProgress });
       const leftAVisit = items.some(isDeparture);
       wakeEarly((item) => item.cut || (leftAVisit && item.error.code === 'visit_in_progress'));
-      onDelivered(items, answer);
+      onDelivered(items);
     } catch (failure) {
       if (flight.stop.signal.aborted) woken.set(items[0].id, false);
       else await recordFailure(items, failure, early);

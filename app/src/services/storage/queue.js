@@ -21,11 +21,12 @@ export async function openQueue({ keyValue, files, siblings, name, makeRoom, onC
   const prefix = `outbox/${name}/`;
   const items = new Map();
   const lanes = new Map();
+  // Changes that the disk had no room for: id → the `item` as it should be, and the stored revision that it is `over`.
+  const unsaved = new Map();
   let lastOrder = 0;
 
   function place(id, item) {
     const known = items.get(id);
-    if (known?.revision === item?.revision && known?.kind === item?.kind) return;
     if (known) {
       const rest = lanes.get(laneIdOf(known)).filter((other) => other !== known);
       if (rest.length || (item && laneIdOf(item) === laneIdOf(known))) lanes.set(laneIdOf(known), rest);
@@ -60,21 +61,34 @@ export async function openQueue({ keyValue, files, siblings, name, makeRoom, onC
     await files.remove(folderOf(id));
   }
 
-  /** `change(item)` sees what is stored now. It returns the new item, null to remove it, or the same to leave it. */
-  const update = (id, change) =>
+  async function save(id, item) {
+    await (item ? write(item) : erase(id));
+    unsaved.delete(id);
+    siblings.announce({ item: id });
+  }
+
+  const updater = (store) => (id, change) =>
     siblings.exclusive(`item/${id}`, async () => {
-      const stored = await read(id);
+      const onDisk = await read(id);
+      const overtaken = unsaved.get(id)?.over !== onDisk?.revision && unsaved.delete(id);
+      const stored = unsaved.has(id) ? unsaved.get(id).item : onDisk;
       const changed = stored && change(stored);
       const item = changed && changed !== stored ? { ...changed, revision: stored.revision + 1 } : changed;
-      if (item !== stored) {
-        await (item ? write(item) : erase(id));
-        siblings.announce({ item: id });
+      if (item !== stored) await store(id, item, onDisk);
+      const known = items.get(id);
+      if (overtaken || known?.revision !== item?.revision || known?.kind !== item?.kind) {
+        place(id, item);
+        onChange();
       }
-      const before = items.get(id);
-      place(id, item ?? undefined);
-      if (items.get(id) !== before) onChange();
       return items.get(id);
     });
+
+  /** `change(item)` sees what is stored now. It returns the new item, null to remove it, or the same to leave it. */
+  const update = updater(save);
+  /** The same for a step that can safely be taken again after a restart. On a full disk it is kept in memory. */
+  const advance = updater((id, item, onDisk) =>
+    save(id, item).catch(() => unsaved.set(id, { item, over: onDisk.revision })),
+  );
 
   async function add(fields, now) {
     lastOrder = Math.max(now, lastOrder + 1);
@@ -101,6 +115,8 @@ export async function openQueue({ keyValue, files, siblings, name, makeRoom, onC
   return {
     add,
     update,
+    advance,
+    isUnsaved: (id) => unsaved.has(id),
     remove: (id) => update(id, () => null),
     reload: (id) => update(id, (item) => item),
     get: (id) => items.get(id),

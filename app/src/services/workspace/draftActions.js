@@ -6,7 +6,7 @@ const asDraft = ({ id, visitId, payload }) => ({ id, visitId, payload, folder: f
 /** A draft is a photo still to be stamped or a report still to be printed: saved and counted, but not yet sent. */
 export function draftActions({ queue, files, siblings }) {
   const amend = (id, facts, status) =>
-    queue.update(id, (item) => (isDraft(item) ? { ...item, status, payload: { ...item.payload, ...facts } } : item));
+    queue.advance(id, (item) => (isDraft(item) ? { ...item, status, payload: { ...item.payload, ...facts } } : item));
 
   return {
     drafts: (kind) =>
@@ -24,14 +24,15 @@ export function draftActions({ queue, files, siblings }) {
 
     amendDraft: (id, facts) => amend(id, facts, 'draft'),
     finishReport: (id, facts) => amend(id, facts, 'pending'),
-    dropReport: queue.remove,
+    /** With no PDF, sending the item asks the server to build the report. */
+    dropReport: (id) => amend(id, {}, 'pending'),
 
     async finishPhoto(id, facts) {
       const original = queue.get(id)?.payload.path;
       const item = await amend(id, facts, 'pending');
-      if (!item) await files.remove(folderOf(id));
-      else if (original && ![item.payload.path, item.payload.thumbnailPath].includes(original))
-        await files.remove(original);
+      if (!item) return files.remove(folderOf(id));
+      const isNeeded = queue.isUnsaved(id) || [item.payload.path, item.payload.thumbnailPath].includes(original);
+      if (original && !isNeeded) await files.remove(original);
     },
   };
 }

@@ -11,7 +11,7 @@ const isMidVisit = ({ kind }) => kind === 'checklist' || kind === 'photo';
 /** All traffic with the server: when to send, when to sync, and what is known about the connection. */
 export function createExchange(parts, { onMe, onSent, forgetScreens }) {
   const { api, clock, onChange } = parts;
-  let status = { online: true, syncError: null, heldAt: [] };
+  let status = { online: true, syncError: null };
   let followUps = [];
   let delivered = [];
   let inFront = false;
@@ -38,10 +38,8 @@ export function createExchange(parts, { onMe, onSent, forgetScreens }) {
   const sender = createSender({
     ...parts,
     deliver: createCourier(parts),
-    onDelivered(items, { held }) {
-      const [{ siteName, visitId }] = items;
+    onDelivered(items) {
       delivered.push(...items);
-      if (held && visitId && !status.heldAt.includes(siteName)) setStatus({ heldAt: [...status.heldAt, siteName] });
       if (!status.online) reached(true);
     },
     onDrained() {

@@ -1,3 +1,4 @@
+import { openHeldNotice } from '../storage/heldNotice.js';
 import { openQueue } from '../storage/queue.js';
 import { openScreenCache } from '../storage/screenCache.js';
 import { openSetupCopy } from '../storage/setupCopy.js';
@@ -15,22 +16,24 @@ export async function openStores({ name, device, onChange, onQueueChange }) {
   );
   const shared = { keyValue, files, siblings, name, onChange };
 
-  function follow({ queue, copies, setup, cursors }, { item, visit, file }) {
+  function follow({ queue, copies, setup, cursors, heldNotice }, { item, visit, file }) {
     if (item) return queue.reload(item);
     if (visit) return copies.reload(visit);
-    return [setup, cursors].find(({ path }) => path === file).reload();
+    return [setup, cursors, heldNotice].find(({ path }) => path === file).reload();
   }
 
   async function open() {
     const cursors = storedFile(shared, 'cursors');
+    const heldNotice = openHeldNotice(shared);
     const makeRoom = () => screenCache.giveWay();
     const [screenCache, queue, copies] = await Promise.all([
       openScreenCache(shared),
       openQueue({ ...shared, makeRoom, onChange: onQueueChange }),
       openVisitCopies(shared),
       cursors.load(),
+      heldNotice.load(),
     ]);
-    return { files, siblings, screenCache, queue, copies, cursors, setup: openSetupCopy(shared) };
+    return { files, siblings, screenCache, queue, copies, cursors, heldNotice, setup: openSetupCopy(shared) };
   }
 
   const opening = open();

@@ -5,7 +5,7 @@ import { createExchange } from './exchange.js';
 import { openStores } from './openStores.js';
 import { photoActions } from './photoActions.js';
 import { createRecorder } from './recorder.js';
-import { createSignal } from '../signal';
+import { createSignal } from '../signal.js';
 import { createView } from './view.js';
 import { visitActions } from './visitActions.js';
 import { createVisitSync } from './visitSync.js';
@@ -35,7 +35,7 @@ export async function openWorkspace({ serverUrl, token, user, company, device })
 
   const name = workspaceName(serverUrl, user);
   const stores = await openStores({ name, device, onChange: changes.emit, onQueueChange });
-  const { files, screenCache, siblings, queue, setup, cursors } = stores;
+  const { files, screenCache, siblings, setup, cursors } = stores;
   const api = fieldWorkApi(device, { serverUrl, token });
   const parts = { ...device, ...stores, api, user, company: () => latestCompany, onChange: changes.emit };
   const visitSync = createVisitSync(parts);
@@ -65,7 +65,7 @@ export async function openWorkspace({ serverUrl, token, user, company, device })
     subscribe: changes.subscribe,
     onEvent: events.subscribe,
     fieldWork: { ...visitActions(acting), ...photos, ...draftActions(acting), ...view, subscribe: changes.subscribe },
-    outbox: outboxControls({ queue, exchange }),
+    outbox: outboxControls({ ...stores, exchange }),
 
     sync: exchange.sync,
     syncError: () => exchange.status().syncError,

@@ -24,7 +24,7 @@ export function photoActions({ recorder, queue, files, siblings, user, newId, so
       await queue.remove(id);
       throw error;
     }
-    await queue.update(id, settled);
+    await queue.advance(id, settled);
     return id;
   }
 
@@ -34,14 +34,15 @@ export function photoActions({ recorder, queue, files, siblings, user, newId, so
     const { path } = item.payload;
     // The system may have purged the camera's file. Such a photo was never shown as saved.
     if (item.incoming.uri) await files.keep(item.incoming.uri, path).catch(() => {});
-    await ((await files.exists(path)) ? queue.update(id, settled) : queue.remove(id));
+    await queue.advance(id, (await files.exists(path)) ? settled : () => null);
   }
 
   /** Changes a photo that the server cannot have, in place. For any other, the change follows it there. */
   async function changePhoto(visit, photoId, changes, changeInPlace) {
+    const isReceived = visit.photos.some(({ id, receivedAt }) => id === photoId && receivedAt);
     let changed = false;
     await queue.update(photoId, (item) => {
-      changed = !item.tried;
+      changed = !item.tried && !isReceived;
       return changed ? changeInPlace(item) : item;
     });
     if (!changed) await enqueue(visit, { kind: 'photoEdit', payload: { photoId, changes } });

@@ -1,6 +1,6 @@
-import { seesWholeCompany } from '../../data/roles';
+import { seesWholeCompany } from '../../data/roles.js';
 import { isUnsent } from '../outbox/items.js';
-import { clearSent } from './clearSent';
+import { clearSent } from './clearSent.js';
 
 /** What, if it changes, may have put something out of this person's reach. */
 const accessOf = ({ user, company }) =>
@@ -10,7 +10,7 @@ const accessOf = ({ user, company }) =>
 
 /** Brings the device's copy up to date, and removes from it what has left this person's scope. */
 export function createSync({ isClosed, forgetScreens, report, ...parts }) {
-  const { api, queue, copies, setup, cursors, visitSync, siblings, user } = parts;
+  const { api, queue, copies, setup, cursors, heldNotice, visitSync, siblings, user } = parts;
   let running = null;
   let queued = null;
 
@@ -40,6 +40,7 @@ export function createSync({ isClosed, forgetScreens, report, ...parts }) {
     await forgetScreens();
     await forgetFieldCopy();
     await cursors.update(() => null);
+    await heldNotice.clear();
     await clearSent(sentSoFar(), { queue, copies });
   }
 

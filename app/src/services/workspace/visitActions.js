@@ -10,7 +10,8 @@ export function recordTick({ record }, visit, { itemId, ...changes }) {
   const item = visit.checklist.find((each) => each.itemId === itemId);
   if (!item) throw new WorkRefusal('unknown_item');
   const { done = item.done, note, photoIds = itemPhotoIds(visit, item) } = changes;
-  return record(visit, 'checklist', (at) => ({ checklist: [{ itemId, done, note, photoIds, at }] }), item);
+  const noteOnly = (note !== undefined && changes.done === undefined) || undefined;
+  return record(visit, 'checklist', (at) => ({ checklist: [{ itemId, done, note, noteOnly, photoIds, at }] }), item);
 }
 
 /** Arriving, ticking and leaving. Each resolves once it is saved on the device. */

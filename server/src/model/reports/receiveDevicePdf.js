@@ -19,6 +19,20 @@ async function isWorthKeeping(db, visitId, bytes, sha256) {
   return files.length < MOST_OFFERS && !files.some((file) => file.sha256 === sha256);
 }
 
+/** Ends the wait for a phone's PDF, keeping its `file` if there is one. Gives the report's status. */
+async function stopWaiting({ db, clock, wake }, { id, companyId }, file) {
+  const { reportStatus } = await db.writeCompany(companyId, async (trx) => {
+    const latest = await loadVisit(trx, id);
+    if ((await reportRow(trx, id))?.stage !== 'waiting') return latest;
+    if (file) await trx.insertInto('reportFiles').values(file).execute();
+    const dueAt = await readyAt(trx, latest, { awaitsDevice: 0 }, clock.now());
+    await updateReportRow(trx, id, { awaitsDevice: 0, dueAt });
+    return latest;
+  });
+  wake('reports');
+  return reportStatus;
+}
+
 /** Takes the PDF that a phone built. Whether it still matches the visit is judged when the report is sent. */
 export async function receiveDevicePdf(deps, { actor, visitId, evidenceHash: claimed, bytes }) {
   const { db, clock } = deps;
@@ -31,14 +45,13 @@ export async function receiveDevicePdf(deps, { actor, visitId, evidenceHash: cla
   const evidenceHash = claimed ?? describeReport(visit, actor.company).outlineHash;
   const keep = await isWorthKeeping(db.read, visitId, bytes, sha256);
   const file = keep && (await storePdf(deps, visit, bytes, { source: 'device', evidenceHash }));
-  const { reportStatus } = await db.writeCompany(actor.companyId, async (trx) => {
-    const latest = await loadVisit(trx, visitId);
-    if ((await reportRow(trx, visitId))?.stage !== 'waiting') return latest;
-    if (file) await trx.insertInto('reportFiles').values(file).execute();
-    const dueAt = await readyAt(trx, latest, { awaitsDevice: 0 }, clock.now());
-    await updateReportRow(trx, visitId, { awaitsDevice: 0, dueAt });
-    return latest;
-  });
-  deps.wake('reports');
-  return { id: visitId, sha256, reportStatus };
+  return { id: visitId, sha256, reportStatus: await stopWaiting(deps, visit, file) };
+}
+
+/** For a phone that will send no PDF after all. */
+export async function leaveReportToServer(deps, actor, visitId) {
+  const { visit, holdCause } = await visitForWork(deps.db.read, actor, visitId, deps.clock.now());
+  if (holdCause) return { id: visitId, held: true };
+  if (visit.state !== 'completed') throw refusal('visit_not_completed');
+  return { id: visitId, reportStatus: await stopWaiting(deps, visit) };
 }

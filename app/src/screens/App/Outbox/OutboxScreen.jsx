@@ -19,7 +19,7 @@ export default function OutboxScreen() {
   const { showError } = useToast();
   const summary = useOutbox();
   const { groups, retry, discard } = useOutboxGroups();
-  const { unsentCount, pendingCount, online, heldAt, sendNow } = summary;
+  const { unsentCount, pendingCount, online, heldAt, sendNow, dismissHeld } = summary;
 
   async function askToDiscard({ what, ids }, site = t('outbox.unknownSite')) {
     const message = t('outbox.discardMessage', { what, site });
@@ -40,7 +40,9 @@ export default function OutboxScreen() {
         icon={faUserClock}
         title={t('outbox.heldTitle')}
         message={t('outbox.held', { sites: heldAt.join(', ') })}
-      />
+      >
+        <ActionButton kind="plain" label={t('outbox.heldRead')} onPress={() => dismissHeld().catch(showError)} />
+      </Notice>
     ),
   ].filter(Boolean);
 
