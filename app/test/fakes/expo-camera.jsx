@@ -7,6 +7,7 @@ import { nativeCall, writeToCache } from '../support/imaging';
 const initial = () => ({
   answer: true,
   status: 'undetermined',
+  canAskAgain: false,
   scene: null,
   hangs: 0,
   broken: false,
@@ -22,6 +23,8 @@ export const fakeCamera = {
     state.answer = answer;
     if (state.status !== 'undetermined') state.status = answer ? 'granted' : 'denied';
   },
+  /** What Android reports at the next start after "Only this time". */
+  lapse: () => Object.assign(state, { status: 'denied', canAskAgain: true }),
   /** The JPEG that each capture gives, with whatever EXIF orientation it has. */
   show: (scene) => Object.assign(state, { scene }),
   /** The open preview never answers again, as after a spell in the background. */
@@ -35,7 +38,7 @@ export function resetFake() {
 }
 
 export const Camera = {
-  getCameraPermissionsAsync: async () => ({ status: state.status }),
+  getCameraPermissionsAsync: async () => ({ status: state.status, canAskAgain: state.canAskAgain }),
   async requestCameraPermissionsAsync() {
     state.status = state.answer ? 'granted' : 'denied';
     return { status: state.status };

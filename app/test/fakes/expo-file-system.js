@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { TextDecoder } from 'node:util';
 
 const PLENTY_OF_SPACE = 8e9;
 const root = fs.mkdtempSync(path.join(os.tmpdir(), 'proof-phone-'));
@@ -85,7 +86,8 @@ export class File extends Entry {
     return this.exists ? fs.statSync(this.path).size : 0;
   }
 
-  text = async () => fs.readFileSync(this.path, 'utf8');
+  // iOS throws on bytes that are not UTF-8.
+  text = async () => new TextDecoder('utf-8', { fatal: true }).decode(fs.readFileSync(this.path));
   base64 = async () => fs.readFileSync(this.path, 'base64');
   bytes = async () => new Uint8Array(fs.readFileSync(this.path));
   move = async (destination, options) => this.moveSync(destination, options);
@@ -97,6 +99,8 @@ export class File extends Entry {
 
   moveSync(destination, { overwrite = false } = {}) {
     if (destination.exists && !overwrite) throw new Error('The destination already exists');
+    // Both platforms delete the destination first, even if there is nothing to move.
+    fs.rmSync(destination.path, { force: true });
     fs.renameSync(this.path, destination.path);
     this.path = destination.path;
   }

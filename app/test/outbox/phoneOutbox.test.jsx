@@ -2,6 +2,7 @@
 import { screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import sharp from 'sharp';
+import { openFiles } from '../../src/services/device/files';
 import { sha256OfBytes } from '../../src/services/device/sha256';
 import { loadSession } from '../../src/services/session/storedSession';
 import '../../src/services/workspace/backgroundSending';
@@ -60,12 +61,33 @@ test('the queue outlives a purged cache and an update, and the background task s
   expect(probesOutsideHost()).toBe(false);
 });
 
-test('the queue is rebuilt after AsyncStorage is wiped', async () => {
+test('the queue is rebuilt, with no network, after AsyncStorage is wiped', async () => {
   await workOffline();
   fakeStorage.wipe();
+  await openApp(server);
+  await see('No connection · 2 items pending');
+  network.airplane(false);
+  await until(async () => expect((await stored()).photos).toHaveLength(1));
+});
+
+test('files that a power cut left unreadable stop neither the app nor the queue', async () => {
+  await workOffline();
+  for (const name of fakeDisk.documents().filter((path) => !path.endsWith('.jpg'))) {
+    new File(Paths.document, name).write(Uint8Array.of(0x7b, 0xc3));
+  }
   network.airplane(false);
   await openApp(server);
+  await see('North Plaza');
   await until(async () => expect((await stored()).photos).toHaveLength(1));
+});
+
+test('moving a photo in again, as the start after a kill does, keeps it', async () => {
+  const files = openFiles('workspace');
+  const shot = new File(Paths.cache, 'shot.jpg');
+  shot.write('picture');
+  await files.keep(shot.uri, 'original.jpg');
+  await expect(files.keep(shot.uri, 'original.jpg')).rejects.toThrow();
+  expect(await files.readText('original.jpg')).toBe('picture');
 });
 
 test('a photo whose file is gone fails in plain words, and is discarded only after a question', async () => {

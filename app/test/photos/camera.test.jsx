@@ -6,6 +6,7 @@ import { fakeLocation } from '../fakes/expo-location';
 import { fakeViewShot } from '../fakes/react-native-view-shot';
 import { control, fill, gone, openApp, press, see, until } from '../support/app';
 import { createFirm } from '../support/company';
+import { nativeCalls } from '../support/imaging';
 import { serverForTests } from '../support/server';
 
 const server = serverForTests();
@@ -136,6 +137,32 @@ test('a camera that does not start, or hangs, says so and comes back', async () 
   await see('The camera gave no picture. Take it again.');
   await shoot(2);
   await gone('The camera gave no picture. Take it again.');
+});
+
+test('Done, pressed while a shot is being taken, waits for the photo to be saved', async () => {
+  const { received, here } = await atWork();
+  fakeLocation.moveTo(here);
+  await press('Take before photos');
+  await see('GPS ±12 m');
+  const { around } = nativeCalls;
+  let finishShot;
+  const held = new Promise((resolve) => (finishShot = resolve));
+  nativeCalls.around = (_name, work) => held.then(work);
+  await press('Take photo');
+  await press('Done');
+  nativeCalls.around = around;
+  expect(fakeCamera.previewCount()).toBe(1);
+
+  finishShot();
+  await see('Before · 1');
+  expect(await received(1)).toMatchObject([{ phase: 'before' }]);
+});
+
+test('a permission that was given for one time is asked for again', async () => {
+  fakeCamera.lapse();
+  await atWork();
+  await press('Take before photos');
+  await shoot(1);
 });
 
 test('a denied camera, approximate location and a full phone are each explained', async () => {

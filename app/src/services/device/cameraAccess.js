@@ -1,7 +1,16 @@
 import { Camera } from 'expo-camera';
 
-const statusOf = ({ status }) => (status === 'undetermined' ? 'unknown' : status);
+let justRefused = false;
+
+// Android also says "denied" once an "Only this time" has run out, and will then ask again.
+const statusOf = ({ status, canAskAgain }) =>
+  status === 'undetermined' || (status === 'denied' && canAskAgain && !justRefused) ? 'unknown' : status;
 
 /** Each resolves with 'unknown', 'granted' or 'denied'. */
 export const readCameraAccess = async () => statusOf(await Camera.getCameraPermissionsAsync());
-export const requestCameraAccess = async () => statusOf(await Camera.requestCameraPermissionsAsync());
+
+export async function requestCameraAccess() {
+  const answer = await Camera.requestCameraPermissionsAsync();
+  justRefused = answer.status === 'denied';
+  return statusOf(answer);
+}

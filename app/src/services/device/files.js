@@ -19,21 +19,32 @@ export function openFiles(root) {
     return names.filter((name) => !name.endsWith(UNFINISHED));
   }
 
+  // iOS throws on a torn file that is no longer UTF-8. That is a damaged record like any other.
+  async function readText(path) {
+    const file = fileAt(path);
+    return file.exists ? file.text().catch(() => (file.exists ? '' : null)) : null;
+  }
+
   return {
     list,
-    keep: async (uri, path) => new File(uri).move(placeFor(path), { overwrite: true }),
+    readText,
+    async keep(uri, path) {
+      const source = new File(uri);
+      // A move deletes its destination before it finds that there is nothing to move.
+      if (!source.exists) throw new Error(`No file at ${uri}`);
+      await source.move(placeFor(path), { overwrite: true });
+    },
     uri: async (path) => fileAt(path).uri,
     bytes: async (path) => fileAt(path).bytes(),
     base64: async (path) => fileAt(path).base64(),
     exists: async (path) => fileAt(path).exists,
     freeBytes: async () => Paths.availableDiskSpace,
-    readText: async (path) => (fileAt(path).exists ? fileAt(path).text() : null),
 
     async readFolder(path) {
-      return Promise.all((await list(path)).map(async (name) => [name, await fileAt(`${path}/${name}`).text()]));
+      return Promise.all((await list(path)).map(async (name) => [name, await readText(`${path}/${name}`)]));
     },
 
-    // Written aside and then moved, so a kill or a full disk leaves the earlier text whole.
+    // Written aside and then moved, so a kill or a full disk never leaves half a text.
     async writeText(path, text) {
       const aside = placeFor(path + UNFINISHED);
       aside.write(text);

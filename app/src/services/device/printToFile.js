@@ -8,7 +8,9 @@ const exclusive = createLocks();
 /** Prints HTML to a PDF in the cache and gives its URI. Android ignores `margins` and follows the page's own CSS. */
 export function printToFile(html, { width, height, margin }) {
   const margins = { top: margin, right: margin, bottom: margin, left: margin };
-  const print = () => pTimeout(printToFileAsync({ html, width, height, margins }), { milliseconds: PRINT_TIMEOUT_MS });
+  // Left alone, Android's web view would enlarge the report's text by the phone's own font setting.
+  const print = () =>
+    pTimeout(printToFileAsync({ html, width, height, margins, textZoom: 100 }), { milliseconds: PRINT_TIMEOUT_MS });
   // Two calls at once hang on Android.
   return exclusive('print', print).then(({ uri }) => uri);
 }

@@ -5,7 +5,7 @@ import { createSignal } from '../signal';
 import { restoreLanguage } from './language';
 import { loadSession, storeConnection, storeProfile } from './storedSession';
 
-// For work that nobody waits on. A stale profile is read again at the next start, and an unused token expires.
+// For work that nobody waits on. An unused token expires.
 const ignore = () => {};
 
 async function fetchMe(connection) {
@@ -47,7 +47,7 @@ export function createSession() {
   function takeMe(me, token) {
     if (token !== state.token || JSON.stringify(me) === JSON.stringify(state.me)) return;
     publish({ me });
-    storeProfile(state).catch(ignore);
+    storeProfile(state);
   }
 
   async function refresh() {

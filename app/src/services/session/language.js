@@ -4,7 +4,7 @@ import { keyValue } from '../device/keyValue';
 const KEY = 'session/language';
 
 export async function restoreLanguage() {
-  const chosen = await keyValue.get(KEY);
+  const chosen = await keyValue.get(KEY).catch(() => null);
   if (chosen) await i18next.changeLanguage(chosen);
 }
 
