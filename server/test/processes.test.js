@@ -10,7 +10,12 @@ import { startSmtpListener } from './support/smtpListener.js';
 import { firmWithSite, visitUnderway } from './support/underway.js';
 
 let smtp, settings, servers;
-const start = () => startServerProcess(settings, { smtp });
+const starts = [];
+function start() {
+  starts.push(startServerProcess(settings, { smtp }));
+  return starts.at(-1);
+}
+
 const reports = () =>
   smtp.messages.filter(({ attachments }) => attachments.some((file) => file.contentType === 'application/pdf'));
 
@@ -19,8 +24,9 @@ before(async () => {
   servers = await Promise.all([start(), start(), start()]);
 });
 afterEach(() => servers.forEach((server) => assert.doesNotMatch(server.output(), /"level":"error"/)));
+// Whichever start or test failed, a process or a listener left over would keep this file running for ever.
 after(async () => {
-  await Promise.all(servers.map((server) => server.stop()));
+  await Promise.allSettled(starts.map(async (starting) => (await starting).stop('SIGKILL')));
   await smtp.close();
 });
 

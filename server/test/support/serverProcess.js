@@ -5,6 +5,7 @@ import { systemClock } from '../../src/clock.js';
 import { eventually } from './eventually.js';
 
 const MAIN = fileURLToPath(new URL('../../src/main.js', import.meta.url));
+const LONGEST_STOP_MS = 60_000;
 
 /**
  * The server as `npm run serve` runs it, in a process of its own and with these settings only. It can stand in for a
@@ -20,7 +21,7 @@ export async function startServerProcess(settings, { smtp, wrapper = [], nodeOpt
   let hasEnded = false;
   ended.then(() => (hasEnded = true));
   const address = () => /running at (\S+)\n/.exec(output)?.[1];
-  await eventually(() => address() || hasEnded);
+  await eventually(() => address() || hasEnded).catch(() => child.kill('SIGKILL') && ended);
   if (hasEnded) throw new Error(`The server ended with ${await ended}: ${output}`);
 
   return {
@@ -32,10 +33,11 @@ export async function startServerProcess(settings, { smtp, wrapper = [], nodeOpt
       if (smtp) return smtp.messages.map(({ recipients, subject }) => ({ to: recipients[0], subject }));
       return [...output.matchAll(/code for (\S+): (\d{6})/g)].map(([, to, code]) => ({ to, subject: `${code} ` }));
     },
-    /** Resolves with the exit code, or the signal that ended it. */
+    /** Resolves with the exit code, or the signal that ended it. One that will not stop is killed. */
     stop(signal = 'SIGTERM') {
       child.kill(signal);
-      return ended;
+      const deadline = setTimeout(() => child.kill('SIGKILL'), LONGEST_STOP_MS);
+      return ended.finally(() => clearTimeout(deadline));
     },
   };
 }
