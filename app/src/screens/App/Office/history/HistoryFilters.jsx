@@ -9,7 +9,7 @@ import { isManager } from '../../../../data/roles';
 import { useSession } from '../../../../hooks/useSession';
 import PeriodChip from '../shared/PeriodChip';
 import ScopeChips from '../shared/ScopeChips';
-import PersonChip from './PersonChip';
+import PersonChip from '../shared/PersonChip';
 import SiteChip from '../shared/SiteChip';
 
 export default function HistoryFilters({ filters, onChange }) {

@@ -12,6 +12,7 @@ import { useVisitPages } from '../../../../hooks/office/useVisits';
 import { canPick, useVisitSelection } from '../../../../hooks/office/useVisitSelection';
 
 import LiveArea from '../shared/LiveArea';
+import PersonChip from '../shared/PersonChip';
 import ScopeChips from '../shared/ScopeChips';
 import SelectionBar from '../shared/SelectionBar';
 import DateStepper from './DateStepper';
@@ -61,6 +62,7 @@ export default function CalendarList({ date, days, scope, onChange, viewChips, a
       <DateStepper period={period} days={days} onChange={(chosen) => onChange({ date: chosen })} />
       <Cluster>
         <ScopeChips filters={scope} onChange={onChange} />
+        <PersonChip value={scope.crewId} onChange={(crewId) => onChange({ crewId })} />
       </Cluster>
     </>
   );
