@@ -165,11 +165,12 @@ test('a stand-in takes one member’s place in a team, until they are taken off 
   const { id } = await schedule({ crewIds: [], teamIds: [team.id] });
   const [visit] = await everyVisit(owner);
   const bensOwn = await plan({ crewIds: [ben.id] });
+  const missed = await plan({ scheduledAt: at(-300) });
   const crewOf = async (which) => (await read(owner, which)).crew.map(({ name }) => name).join();
 
-  await bulk(owner, [visit, bensOwn], { action: 'standIn', absentId: ana.id, standInId: cy.id });
+  await bulk(owner, [visit, bensOwn, missed], { action: 'standIn', absentId: ana.id, standInId: cy.id });
   await owner.patch(`/schedules/${id}`, { startTime: '20:00' });
-  assert.deepEqual([await crewOf(visit), await crewOf(bensOwn)], ['Ben,Cy', 'Ben']);
+  assert.deepEqual([await crewOf(visit), await crewOf(bensOwn), await crewOf(missed)], ['Ben,Cy', 'Ben', 'Ana']);
   await refused(ana.send('GET', `/visits/${visit.id}`), 404, 'not_found');
 
   await owner.patch(`/users/${cy.id}`, { active: false });

@@ -4,6 +4,7 @@ import { faSquareCheck } from '@fortawesome/free-solid-svg-icons/faSquareCheck';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '@proof/domain/time/localTime';
 import { palette, stateTones, tones } from '../../core/theme';
+import { crewOf } from '../../helpers/crewOf';
 import { namesOf } from '../../helpers/namesOf';
 import { hoursText } from '../../helpers/visitTimes';
 import Cluster from '../atoms/Cluster';
@@ -14,8 +15,8 @@ import RowCard from '../molecules/RowCard';
 
 export default function VisitCard({ visit, showDate = false, selected, ...card }) {
   const { t, i18n } = useTranslation();
-  const { site, crew, state, flags } = visit;
-  const names = namesOf(crew) || t('office.visit.nobody');
+  const { site, state, flags } = visit;
+  const names = namesOf(crewOf(visit)) || t('office.visit.nobody');
   const when = [showDate && formatDate(visit.date, i18n.language), hoursText(visit)];
   return (
     <RowCard

@@ -1,6 +1,6 @@
 import { localTime, millis } from '@proof/domain/time/localTime';
 import { instantOf } from '@proof/domain/time/zones';
-import { isOverdue, visitTime } from '@proof/domain/visit/state';
+import { isOverdue, stateAt, visitTime } from '@proof/domain/visit/state';
 import { viewOf } from '../../access/visits.js';
 import { invalid, isRefusal, refusal } from '../../errors.js';
 import { cancelled, isOnCrew, replanned, withStandIn } from './changePlan.js';
@@ -53,9 +53,12 @@ export const changeVisits = (deps, actor, change) =>
     await checkPlan(trx, actor, change);
     await checkStandIn(trx, actor, change);
 
-    const visits = change.action === 'standIn' ? named.filter((visit) => isOnCrew(visit, change.absentId)) : named;
+    const now = deps.clock.now();
+    // A miss stays with the person who missed it.
+    const needsCover = (visit) => isOnCrew(visit, change.absentId) && stateAt(visit, now) !== 'missed';
+    const visits = change.action === 'standIn' ? named.filter(needsCover) : named;
     const setup = setupReader(trx, actor.companyId);
-    const changed = ACTIONS[change.action]({ setup, visits, now: deps.clock.now() }, change);
+    const changed = ACTIONS[change.action]({ setup, visits, now }, change);
     const answer = { items: [], skipped: [] };
     for (const visit of visits) {
       try {

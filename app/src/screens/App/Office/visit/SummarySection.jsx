@@ -8,6 +8,7 @@ import Tag from '../../../../components/atoms/Tag';
 import FactRows from '../../../../components/molecules/FactRows';
 import SectionCard from '../../../../components/molecules/SectionCard';
 import { tones } from '../../../../core/theme';
+import { crewOf } from '../../../../helpers/crewOf';
 import { namesOf } from '../../../../helpers/namesOf';
 import { hoursText } from '../../../../helpers/visitTimes';
 
@@ -19,7 +20,7 @@ export default function SummarySection({ visit }) {
     date: formatDate(visit.date, i18n.language, 'long'),
     time: hoursText(visit),
     onSite: timeOnSiteText(visit),
-    crew: namesOf(visit.crew) || t('office.visit.nobody'),
+    crew: namesOf(crewOf(visit)) || t('office.visit.nobody'),
     siteNotes: visit.site.notes,
   };
   return (
