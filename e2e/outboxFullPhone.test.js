@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { sha256Of } from '../server/test/support/jpeg.js';
 import { startTestServer } from '../server/test/support/testServer.js';
 import { AT_THE_SITE, finishDrafts, pressShutter, shoot, wholeVisit } from './support/phone/crewWork.js';
 import { fieldDay, MORNING } from './support/phone/fieldDay.js';
-import { sha256 } from './support/phone/simulatedPhone.js';
 
 const server = await startTestServer({ now: MORNING });
 after(server.close);
@@ -54,7 +54,7 @@ test('a photo that there is no room to stamp goes as it is', async () => {
   fillUp(phone);
   await phone.work.amendDraft(id, { tries: 4 });
   const { path } = phone.work.drafts('photo')[0].payload;
-  await phone.work.finishPhoto(id, { stamped: false, sha256: sha256(await phone.workspace.files.bytes(path)) });
+  await phone.work.finishPhoto(id, { stamped: false, sha256: sha256Of(await phone.workspace.files.bytes(path)) });
   await phone.setOffline(false);
   assert.deepEqual([(await read(visitId)).photos.length, photoFiles(phone)], [1, []]);
 });

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { DAY } from '@proof/domain/time/localTime';
-import { addSite, addTeam, addTemplate } from '../server/test/support/records.js';
+import { sha256Of } from '../server/test/support/jpeg.js';
+import { addTemplate } from '../server/test/support/records.js';
 import { startTestServer } from '../server/test/support/testServer.js';
 import {
   AT_THE_SITE,
@@ -13,13 +14,13 @@ import {
   wholeVisit,
 } from './support/phone/crewWork.js';
 import { fieldDay, MORNING } from './support/phone/fieldDay.js';
-import { Killed, sha256, simulatedPhone } from './support/phone/simulatedPhone.js';
+import { onDisk } from './support/phone/memoryDisk.js';
+import { Killed, simulatedPhone } from './support/phone/simulatedPhone.js';
 
 const server = await startTestServer({ now: MORNING });
 after(server.close);
 
 const MEGABYTE = 1024 * 1024;
-const onDisk = ({ disk }) => JSON.stringify([...disk.values, ...disk.files]);
 const keyBytes = ({ disk }) => [...disk.values].map((entry) => Buffer.byteLength(entry.join('')));
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
@@ -197,7 +198,7 @@ test('a kill between any two steps of saving a photo loses nothing', async () =>
   for (let writes = 1, killed = true; killed; writes++) {
     await phone.settle();
     const bytes = uniqueJpeg();
-    hashes.push(sha256(bytes));
+    hashes.push(sha256Of(bytes));
     phone.killAfterWrites(writes);
     await shoot(phone, visitId, {}, bytes).catch((error) => assert.ok(error instanceof Killed));
     killed = phone.isDead();
@@ -236,63 +237,4 @@ test('a double tap checks in once, and a second visit waits for the first', asyn
     code: 'visit_in_progress',
   });
   assert.deepEqual([phone.outbox.summary().pendingCount, phone.work.visits().length], [1, 1]);
-});
-
-test("what left a crew member's scope leaves their phone at the next sync", async () => {
-  const day = await fieldDay(server);
-  await day.owner.patch('/company', { crewSeeAllSites: false });
-  const person = await day.hire();
-  const team = await addTeam(day.owner, { memberIds: [person.id], siteIds: [day.site.id] });
-  await day.plan([], { teamIds: [team.id] });
-  const phone = await simulatedPhone(server, person);
-  await phone.workspace.screenCache.write('history', ['North Plaza']);
-  await phone.sync();
-  assert.ok(['Gate code', 'history'].every((text) => onDisk(phone).includes(text)));
-
-  await day.owner.patch(`/teams/${team.id}`, { memberIds: [] });
-  await phone.sync();
-  assert.ok(!/North Plaza|Gate code/.test(onDisk(phone)));
-});
-
-test('a visit outside the offline window that is reassigned leaves the cached screens too', async () => {
-  const day = await fieldDay(server);
-  const { phone, visitId } = await day.phoneWithVisit({
-    scheduledAt: new Date(server.clock.now().getTime() + 30 * DAY).toISOString(),
-  });
-  await phone.workspace.screenCache.write('history', [visitId]);
-  await day.owner.put(`/visits/${visitId}`, { crewIds: [] });
-  await phone.sync();
-  assert.ok(!onDisk(phone).includes(visitId));
-});
-
-test("a client contact's narrowed access clears their cached screens, and an owner's own edits clear nothing", async () => {
-  const day = await fieldDay(server);
-  const other = await addSite(day.owner, { clientId: day.client.id, name: 'Depot' });
-  const contact = await day.hire({ role: 'client', clientId: day.client.id });
-  const devices = [await simulatedPhone(server, contact), await simulatedPhone(server, day.owner)];
-  for (const { workspace } of devices) await workspace.screenCache.write('sites', ['North Plaza']);
-  await day.owner.patch(`/users/${contact.id}`, { siteIds: [other.id] });
-  for (const device of devices) await device.sync();
-  assert.deepEqual(
-    devices.map(({ workspace }) => workspace.syncError()),
-    [null, null],
-  );
-  assert.deepEqual(
-    devices.map(({ workspace }) => workspace.screenCache.read('sites')),
-    [undefined, ['North Plaza']],
-  );
-});
-
-test("a manager can open and work a visit that is someone else's, across a restart with no network", async () => {
-  const day = await fieldDay(server);
-  const visitId = await day.plan([await day.hire()]);
-  const phone = await simulatedPhone(server, day.owner);
-  await phone.workspace.openVisit(visitId);
-  await phone.sync();
-  await phone.setOffline(true);
-  await phone.work.checkIn(visitId, AT_THE_SITE);
-  await phone.restart();
-  await finishVisit(phone, visitId);
-  await phone.setOffline(false);
-  assert.equal((await day.reportEmails()).length, 1);
 });

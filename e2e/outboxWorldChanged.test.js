@@ -7,13 +7,13 @@ import { PLAZA } from '../server/test/support/records.js';
 import { startTestServer } from '../server/test/support/testServer.js';
 import { AT_THE_SITE, finishVisit, shoot, wholeVisit } from './support/phone/crewWork.js';
 import { fieldDay, MORNING } from './support/phone/fieldDay.js';
+import { onDisk } from './support/phone/memoryDisk.js';
 import { simulatedPhone } from './support/phone/simulatedPhone.js';
 
 const server = await startTestServer({ now: MORNING });
 after(server.close);
 
 const idsOf = (photos) => photos.map(({ id }) => id).sort();
-const onDisk = ({ disk }) => JSON.stringify([...disk.values, ...disk.files]);
 
 async function offlinePhone() {
   const day = await fieldDay(server);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import { createHash } from 'node:crypto';
 import { test } from 'node:test';
 import sharp from 'sharp';
+import { sha256Of } from '../server/test/support/jpeg.js';
 import { launchBrowser } from './support/browser.js';
 import { atWork, receivedPhotos, shoot } from './support/cameraSteps.js';
 import { readStamp } from './support/readStamp.js';
@@ -40,7 +40,7 @@ test('acceptance 6: a before photo stores its time, position and phase, and show
   assert.ok(earliest <= Date.parse(photo.takenAt) && Date.parse(photo.takenAt) <= latest);
   assert.deepEqual([photo.lat, photo.lng, photo.accuracyM], [position.lat, position.lng, 15]);
   assert.deepEqual([photo.source, photo.stamped], ['browser', true]);
-  assert.equal(photo.sha256, createHash('sha256').update(jpeg).digest('hex'));
+  assert.equal(photo.sha256, sha256Of(jpeg));
 
   const atTheSite = new Date(photo.takenAt).toLocaleString('sv', { timeZone: 'Asia/Kolkata' });
   const text = await readStamp(jpeg);

@@ -1,5 +1,5 @@
 import { CODE_DIGITS } from '../limits.js';
-import { choice, email, formatted, id, record, text } from './fields.js';
+import { email, formatted, id, language, record, text } from './fields.js';
 import { LONGEST } from './lengths.js';
 
 const code = (problem, lengths) =>
@@ -9,7 +9,7 @@ const code = (problem, lengths) =>
     (typed) => typed.normalize('NFKC').replace(/[\s.-]/g, ''),
   ).required();
 
-export const signInStart = record({ email: email().required(), language: choice(['en', 'es']) });
+export const signInStart = record({ email: email().required(), language: language() });
 export const signInVerify = record({ email: email().required(), code: code('not_a_code', Object.values(CODE_DIGITS)) });
 export const longCodeEntry = record({ code: code('not_a_long_code', [CODE_DIGITS.long]) });
 export const companyChoice = record({ companyId: id().required() });

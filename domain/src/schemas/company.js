@@ -1,5 +1,5 @@
 import { RADIUS_M } from '../limits.js';
-import { choice, colour, flag, id, integer, record, text, timeZone } from './fields.js';
+import { colour, flag, id, integer, language, record, text, timeZone } from './fields.js';
 import { LONGEST } from './lengths.js';
 
 const settings = record({
@@ -7,7 +7,7 @@ const settings = record({
   timeZone: timeZone().required(),
   brandColor: colour(),
   defaultRadiusM: integer(RADIUS_M.min, RADIUS_M.max),
-  language: choice(['en', 'es']),
+  language: language(),
   crewSeeAllSites: flag(),
 });
 

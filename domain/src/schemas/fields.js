@@ -101,6 +101,7 @@ export const uniqueList = (of, max) =>
 export const text = (max) => tidied((typed) => typed.replace(/[\t\n\r]+/g, ' ').normalize('NFC')).max(max);
 export const paragraph = (max) => tidied((typed) => typed.replace(/\r\n?/g, '\n').normalize('NFC')).max(max);
 export const choice = (values) => tidied((typed) => typed).oneOf(values);
+export const language = () => choice(['en', 'es']);
 export const id = () => formatted('not_an_id', isId, lowerCase);
 export const idList = (max) => uniqueList(id(), max);
 export const email = () => formatted('not_an_email', (value) => value.length <= 254 && EMAIL.test(value), lowerCase);

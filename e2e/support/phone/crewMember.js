@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { itemPhotoIds, missingForCheckOut } from '@proof/domain/visit/checkOutGate';
 import { attendanceOf, standingOn } from '@proof/domain/visit/standing';
+import { sha256Of } from '../../../server/test/support/jpeg.js';
 import { AT_THE_SITE, finishDrafts, pressShutter, uniqueJpeg } from './crewWork.js';
-import { Killed, sha256 } from './simulatedPhone.js';
+import { Killed } from './simulatedPhone.js';
 
 /**
  * Someone working on a simulated phone, who notes in `ledger` whatever the app told them was saved. An action that a
@@ -32,7 +33,7 @@ export function crewMember(phone, { siteId, templateId, ownItems }) {
   const hashes = new Set();
   async function shutter(visit, facts) {
     const bytes = uniqueJpeg();
-    hashes.add(sha256(bytes));
+    hashes.add(sha256Of(bytes));
     const id = await pressShutter(phone, visit.id, facts, bytes);
     assert.ok(phone.work.visit(visit.id).photos.some((photo) => photo.id === id));
   }

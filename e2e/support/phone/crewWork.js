@@ -1,8 +1,8 @@
 // What a crew member and the app's photo and report workshops do, on anything with `work`, `workspace` and `disk`.
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
+import { sha256Of } from '../../../server/test/support/jpeg.js';
 import { PLAZA } from '../../../server/test/support/records.js';
-import { sha256 } from './simulatedPhone.js';
 
 export const AT_THE_SITE = { ...PLAZA, accuracyM: 12 };
 
@@ -40,7 +40,7 @@ export async function finishDrafts(phone) {
     const bytes = await files.bytes(payload.path);
     const path = `${folder}/photo.jpg`;
     await files.keep(inCache(phone, bytes), path);
-    await fieldWork.finishPhoto(id, { path, thumbnailPath: path, sha256: sha256(bytes), stamped: true });
+    await fieldWork.finishPhoto(id, { path, thumbnailPath: path, sha256: sha256Of(bytes), stamped: true });
   }
   for (const { id, folder } of fieldWork.drafts('report')) {
     const path = `${folder}/report.pdf`;

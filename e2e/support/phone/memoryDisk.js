@@ -56,3 +56,6 @@ export function memoryDisk() {
 
   return { values, files, mount };
 }
+
+/** All that a phone has stored, as one text to search. */
+export const onDisk = ({ disk }) => JSON.stringify([...disk.values, ...disk.files]);

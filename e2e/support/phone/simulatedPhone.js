@@ -1,20 +1,19 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { createHttp } from '../../../app/src/services/api/createHttp.js';
 import { createLocks } from '../../../app/src/services/storage/locks.js';
 import { openWorkspace } from '../../../app/src/services/workspace/openWorkspace.js';
+import { sha256Of } from '../../../server/test/support/jpeg.js';
 import { faultyLink } from './faultyLink.js';
 import { memoryDisk } from './memoryDisk.js';
 import { virtualClock } from './virtualClock.js';
-
-export const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
 export class Killed extends Error {}
 
 /** What every device in Node has, whatever its disk, clock and link. */
 export const nodeDevice = () => ({
   source: 'phone',
-  sha256,
+  sha256: sha256Of,
   newId: randomUUID,
   filePart: async (files, path, type) => [new Blob([await files.bytes(path)], { type }), 'upload'],
   joinSiblings: () => ({ exclusive: createLocks(), announce() {}, leave() {} }),

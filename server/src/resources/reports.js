@@ -54,7 +54,7 @@ export const routes = [
     access: 'office',
     summary: 'Send the report again, or send it without the photos that never arrived',
     body: resendSchema,
-    handler: ({ deps, actor, params, body }) => resendReport(deps, actor, params.id, body ?? {}),
+    handler: ({ deps, actor, params, body }) => resendReport(deps, actor, params.id, body),
   },
   {
     method: 'GET',

@@ -1,7 +1,7 @@
-import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import { hash, randomBytes, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 
-export const sha256Of = (content) => createHash('sha256').update(content).digest('hex');
+export const sha256Of = (content) => hash('sha256', content);
 
 /**
  * A JPEG like no other, of soft random colours. `cell` is the size of its detail in pixels, so a smaller one makes a

@@ -13,9 +13,8 @@ const NOT_ANCHORED = { disabled: true };
 
 export default function CardList(props) {
   const { query, items = query.items ?? query.data ?? [], renderItem, keyOf = idOf, extraData } = props;
-  const { header, empty, footer, bottomInset = true } = props;
-  const { bottom } = useSafeAreaInsets();
-  const inset = bottomInset ? bottom : 0;
+  const { header, empty, footer } = props;
+  const inset = useSafeAreaInsets().bottom;
 
   // A failed refresh leaves the cached rows in place, even when a search hides them all.
   const failed = query.error && !(query.items ?? query.data)?.length;

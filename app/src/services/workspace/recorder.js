@@ -46,11 +46,11 @@ export function createRecorder({ queue, view, siblings, user, clock, newId }) {
     },
 
     /** Queues `partsAt(at)` as a write to the visit, unless the visit's rules refuse it. */
-    record(visit, kind, partsAt, { label } = {}) {
+    record(visit, kind, partsAt) {
       const { at, clockRanBackwards } = momentOn(visit);
       const payload = { ...partsAt(at), seen: seenOf(visit), clockRanBackwards };
       mergeWork(visit, payload, { user, now: clock.now() });
-      return enqueue(visit, { kind, payload, label });
+      return enqueue(visit, { kind, payload });
     },
   };
 }

@@ -11,7 +11,7 @@ export function recordTick({ record }, visit, { itemId, ...changes }) {
   if (!item) throw new WorkRefusal('unknown_item');
   const { done = item.done, note, photoIds = itemPhotoIds(visit, item) } = changes;
   const noteOnly = (note !== undefined && changes.done === undefined) || undefined;
-  return record(visit, 'checklist', (at) => ({ checklist: [{ itemId, done, note, noteOnly, photoIds, at }] }), item);
+  return record(visit, 'checklist', (at) => ({ checklist: [{ itemId, done, note, noteOnly, photoIds, at }] }));
 }
 
 /** Arriving, ticking and leaving. Each resolves once it is saved on the device. */

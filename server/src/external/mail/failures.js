@@ -10,7 +10,7 @@ const isPermanent = (error) => error.responseCode >= 500 && error.code !== 'EAUT
 
 /**
  * `{address, permanent, reason}` for each of the addresses that did not get a message, from nodemailer's result or
- * its error. It resolves when only some are refused, and drops an address that it cannot write without a word.
+ * its error. It resolves when only some are refused. An address that it reports neither way counts as refused.
  */
 export function refusalsOf(outcome, addresses) {
   const { accepted = [], rejectedErrors = [] } = outcome;

@@ -1,7 +1,7 @@
 import { refusal } from '../../errors.js';
 import { presentCompany } from '../companies/company.js';
 import { readUser } from '../people/readUsers.js';
-import { deactivation, hasOtherActiveUser, revokeInvitesWhere, saveUser } from '../people/users.js';
+import { deactivateWhere, deactivation, hasOtherActiveUser, revokeInvitesWhere, saveUser } from '../people/users.js';
 import { writeSetup } from '../setupRecords.js';
 import { setLinks, TEAMS_OF_USER } from '../teams/links.js';
 import { forgetCodes } from './codes.js';
@@ -37,12 +37,7 @@ async function requireSuccessor(db, user) {
 
 /** With no staff left, nobody could end a contact's access or withdraw an invite, so both end now. */
 async function closeCompany(trx, companyId, now) {
-  await trx
-    .updateTable('users')
-    .set(deactivation(now))
-    .where('companyId', '=', companyId)
-    .where('active', '=', 1)
-    .execute();
+  await deactivateWhere(trx, { companyId }, now);
   await revokeInvitesWhere(trx, { companyId });
 }
 

@@ -2,7 +2,7 @@ import { findIn, madeEarlier } from '../../access/lookup.js';
 import { visibleClients, visibleSites } from '../../access/setup.js';
 import { refusal } from '../../errors.js';
 import { storeInvite, userByEmail } from '../people/invites.js';
-import { deactivation, revokeInvitesWhere } from '../people/users.js';
+import { deactivateWhere, revokeInvitesWhere } from '../people/users.js';
 import { insertRow, named, newRecord, readPageByName, updateRow, writeSetup } from '../setupRecords.js';
 import { afterClientChange } from '../visits/followSetup.js';
 
@@ -73,11 +73,7 @@ export const deleteClient = (deps, actor, id) =>
     const now = deps.clock.now();
     const contacts = { companyId: actor.companyId, clientId: id };
     await updateRow(trx, 'clients', client, { deletedAt: now.toISOString() });
-    await trx
-      .updateTable('users')
-      .set(deactivation(now))
-      .where((eb) => eb.and({ ...contacts, active: 1 }))
-      .execute();
+    await deactivateWhere(trx, contacts, now);
     await revokeInvitesWhere(trx, contacts);
     return presentClient(client);
   });

@@ -32,6 +32,14 @@ export async function saveUser(deps, trx, seq, before, columns) {
   return after;
 }
 
+/** Deactivates the users whose columns equal these. */
+export const deactivateWhere = (trx, columns, now) =>
+  trx
+    .updateTable('users')
+    .set(deactivation(now))
+    .where((eb) => eb.and({ ...columns, active: 1 }))
+    .execute();
+
 /** Withdraws the pending invites whose columns equal these. */
 export const revokeInvitesWhere = (trx, columns) =>
   trx

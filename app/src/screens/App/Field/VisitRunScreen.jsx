@@ -1,5 +1,5 @@
 import Loaded from '../../../components/molecules/Loaded';
-import { useFieldVisit } from '../../../hooks/useFieldVisit';
+import { useFieldVisit } from '../../../hooks/field/useFieldVisit';
 import VisitStage from './VisitStage';
 
 export default function VisitRunScreen({ route }) {

@@ -1,6 +1,6 @@
 import { PHOTO_PHASES } from '@proof/domain/limits';
 import BlackScreen from '../../../components/photos/BlackScreen';
-import { useFieldVisit } from '../../../hooks/useFieldVisit';
+import { useFieldVisit } from '../../../hooks/field/useFieldVisit';
 import CameraPanel from './CameraPanel';
 
 export default function CameraScreen({ navigation, route }) {

@@ -16,7 +16,7 @@ import { useCameraPermission } from '../../../hooks/capture/useCameraPermission'
 import { useLowStorage } from '../../../hooks/capture/useLowStorage';
 import { isOnSite } from '../../../hooks/capture/useVisitPhotos';
 import { useWhileFocused } from '../../../hooks/capture/useWhileFocused';
-import { useFieldVisit } from '../../../hooks/useFieldVisit';
+import { useFieldVisit } from '../../../hooks/field/useFieldVisit';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import VisitGallery from './VisitGallery';
 

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
-import { usePull } from './usePull';
-import { useWorkspace } from './useWorkspace';
-import { useWorkspaceValue } from './useWorkspaceValue';
+import { usePull } from '../usePull';
+import { useWorkspace } from '../useWorkspace';
+import { useWorkspaceValue } from '../useWorkspaceValue';
 
 /** One visit with this phone's unsent work applied. One that is not on the phone is fetched and kept. */
 export function useFieldVisit(id) {
