@@ -9,6 +9,7 @@ import {
   firmsOnOneServer,
   fix,
   leaving,
+  northOfPlaza,
   put,
   read,
   ticksFor,
@@ -16,7 +17,7 @@ import {
   wholeJob,
 } from './support/fieldDay.js';
 import { uploadPhoto } from './support/jpeg.js';
-import { PLAZA, addTeam } from './support/records.js';
+import { PLAZA, addSite, addTeam } from './support/records.js';
 import { refused } from './support/refused.js';
 
 const openFirm = firmsOnOneServer();
@@ -130,4 +131,38 @@ test("a note leaves a colleague's unseen tick alone, whichever arrives first", a
     const [item] = (await read(ana, visit)).checklist;
     assert.deepEqual([item.done, item.at, item.note], [true, at(10), 'One lid is broken']);
   }
+});
+
+/** Ana's phone hands in a whole job at North Plaza, for a visit that has since gone to another client's site. */
+async function workedAtFormerSite(meanwhile = () => {}) {
+  const firm = await openFirm();
+  const { owner, ana, hire, plan, goTo } = firm;
+  const ben = await hire({ name: 'Ben' });
+  const visit = await plan({ crewIds: [ana.id, ben.id] });
+  const depot = await addSite(owner, { name: 'Depot', ...northOfPlaza(5000) });
+  await put(owner, visit, { siteId: depot.id });
+  goTo(60);
+  await meanwhile(ben, visit);
+  await assertHeld(tryPut(ana, visit, { ...wholeJob(visit, 5, 30), seen: seenOf(visit) }), visit);
+  const shoot = () => uploadPhoto(ana, visit.id, { phase: 'before', takenAt: at(6), ...northOfPlaza(40) });
+  await shoot();
+  return { ...firm, depot, shoot, released: await owner.post(`/visits/${visit.id}/release`) };
+}
+
+test('released work takes its visit back to the site and client where it was done', async () => {
+  const { site, released } = await workedAtFormerSite();
+  const { state, siteId, clientId, checkIn, photos } = released;
+  assert.deepEqual(
+    [state, siteId, clientId, checkIn.verified, photos.map(({ distanceM }) => distanceM)],
+    ['completed', site.id, site.clientId, true, [40]],
+  );
+});
+
+test("work at one site is never let into a visit that has started at another client's", async () => {
+  const { depot, released, shoot } = await workedAtFormerSite((ben, visit) =>
+    put(ben, visit, { checkIn: fix(1, 5000) }),
+  );
+  const { state, siteId, attendance, photos } = released;
+  assert.deepEqual([state, siteId, attendance.length, photos], ['in_progress', depot.id, 1, []]);
+  assert.equal((await shoot()).held, true);
 });

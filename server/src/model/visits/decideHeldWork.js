@@ -8,6 +8,7 @@ import { withCrew } from './copySetup.js';
 import { managedVisit } from './findVisit.js';
 import { followOverlaps } from './overlap.js';
 import { setupReader } from './setupReader.js';
+import { atSiteOfWork, peopleElsewhere } from './siteOfHeldWork.js';
 import { saveVisit, withInternal } from './store.js';
 
 // Whatever order it came in, each kind finds what it needs already merged.
@@ -52,12 +53,14 @@ async function letIn(deps, trx, seq, setup, visit, row) {
 async function release(deps, trx, seq, actor, visit, rows) {
   const setup = setupReader(trx, visit.companyId);
   let merged = visit.internal.quickBy && !visit.checkIn ? await withCrew(setup, visit) : visit;
+  merged = await atSiteOfWork(trx, setup, actor, merged, rows);
+  const elsewhere = peopleElsewhere(merged, rows);
   for (const row of KINDS_IN_ORDER.flatMap((kind) => rows.filter((each) => each.kind === kind))) {
-    const next = await letIn(deps, trx, seq, setup, merged, row);
+    const next = elsewhere[row.userId] ? null : await letIn(deps, trx, seq, setup, merged, row);
     await decide(deps, trx, actor, row, next ? 'released' : 'dismissed');
     merged = next ?? merged;
   }
-  merged = withInternal({ ...merged, heldCount: 0 }, { heldCheckIns: {} });
+  merged = withInternal({ ...merged, heldCount: 0 }, { heldCheckIns: elsewhere });
   return afterVisitWork(deps, trx, seq, merged);
 }
 

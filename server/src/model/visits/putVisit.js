@@ -38,7 +38,7 @@ export const putVisit = (deps, actor, id, body, deviceTime) =>
     const now = deps.clock.now();
     const setup = setupReader(trx, actor.companyId);
     const isQuick = Boolean(body.adHoc);
-    const plans = !isQuick && (body.state === 'cancelled' || PLAN_FIELDS.some((field) => body[field] !== undefined));
+    const plans = body.state === 'cancelled' || (!isQuick && PLAN_FIELDS.some((field) => body[field] !== undefined));
     const works = actionsIn(body).length > 0;
 
     let visit = await loadVisit(trx, id);
