@@ -60,7 +60,6 @@ export default defineConfig([
     rules: { 'import/no-unresolved': ['error', { ignore: ['^parse-server$', '^@parse/'] }] },
   },
   { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
-  { files: ['**/*.test.{js,jsx}'], rules: { 'max-lines': 'off' } },
   {
     files: ['domain/src/**', 'app/src/**'],
     rules: { 'no-console': 'error', 'import/no-nodejs-modules': 'error' },

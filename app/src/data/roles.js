@@ -1,4 +1,6 @@
-export const MANAGERS = ['owner', 'manager'];
+import { OFFICE_ROLES } from '@proof/domain/roles';
+
+export const MANAGERS = OFFICE_ROLES;
 export const STAFF = [...MANAGERS, 'crew'];
 export const CLIENTS = ['client'];
 export const EVERYONE = [...STAFF, ...CLIENTS];

@@ -1,7 +1,6 @@
+import { ROLES } from '../roles.js';
 import { choice, email, flag, id, idList, pageFields, record, text, textFlag } from './fields.js';
 import { LONGEST, MOST } from './lengths.js';
-
-const ROLES = ['owner', 'manager', 'crew', 'client'];
 
 const standing = {
   clientId: id().nullable(),

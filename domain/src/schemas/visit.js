@@ -104,7 +104,7 @@ export const visitFilters = record({
 
 export const reopenRequest = record({ id: id(), ...assignmentFields });
 
-export const standInSchema = record({ absentId: id().required(), standInId: id().required() });
+export const standInRequest = record({ absentId: id().required(), standInId: id().required() });
 
 const ofStandIn = () => id().when('action', { is: 'standIn', then: (person) => person.required() });
 

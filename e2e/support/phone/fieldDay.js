@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addMember, freshEmail, signUpOwner } from '../../../server/test/support/people.js';
 import { addClient, addSite, addTemplate } from '../../../server/test/support/records.js';
+import { AT_THE_SITE } from './crewWork.js';
 import { simulatedPhone } from './simulatedPhone.js';
 
 export const MORNING = '2027-03-01T08:00:00.000Z';
@@ -40,4 +41,14 @@ export async function fieldDay(server) {
     },
   };
   return day;
+}
+
+/** A company, and a phone that has checked in and sent that. */
+export async function onSite(server) {
+  const day = await fieldDay(server);
+  const own = await day.phoneWithVisit();
+  await own.phone.work.checkIn(own.visitId, AT_THE_SITE);
+  await own.phone.settle();
+  own.phone.requests.length = 0;
+  return { ...day, ...own };
 }

@@ -72,6 +72,11 @@ export async function simulatedPhone(server, person, { disk = memoryDisk(), sour
       } while (life.dead || life.clock.fireDue());
     },
 
+    async wait(ms) {
+      server.clock.advance(ms);
+      await phone.settle();
+    },
+
     async setOffline(offline) {
       phone.offline = offline;
       phone.workspace.hintConnected(!offline);

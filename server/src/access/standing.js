@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { OFFICE_ROLES } from '@proof/domain/roles';
 import { oneOf } from '../db/conditions.js';
 import { fromJson } from '../db/json.js';
 
@@ -21,7 +22,7 @@ export async function loadStanding(db, userId) {
   const company = await loadCompany(db, user.companyId);
   const managesTeamIds = role === 'manager' ? fromJson(user.managesTeamIds) : null;
   const siteIds = role === 'client' ? fromJson(user.siteIds) : null;
-  const isOffice = role === 'owner' || role === 'manager';
+  const isOffice = OFFICE_ROLES.includes(role);
   const teamIds = await valuesOf(db.selectFrom('teamMembers').where('userId', '=', userId), 'teamId');
   const siteTeamIds = managesTeamIds ?? (role === 'crew' ? teamIds : []);
   const teamSiteIds = await valuesOf(db.selectFrom('teamSites').where(oneOf('teamId', siteTeamIds)), 'siteId');

@@ -1,4 +1,4 @@
-import { bulkChange, reopenRequest, standInSchema, visitFilters, visitWrite } from '@proof/domain/schemas/visit';
+import { bulkChange, reopenRequest, standInRequest, visitFilters, visitWrite } from '@proof/domain/schemas/visit';
 import { viewOf } from '../access/visits.js';
 import { deviceTimeOf } from '../http/deviceTime.js';
 import { wakeReports } from '../model/reports/followVisit.js';
@@ -66,7 +66,7 @@ export const routes = [
     url: '/visits/hand-over',
     access: 'wholeCompany',
     summary: 'Give someone else every unstarted visit that names a person',
-    body: standInSchema,
+    body: standInRequest,
     handler: ({ deps, actor, body }) => handOverVisits(deps, actor, body),
   },
   {

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { readCameraAccess, requestCameraAccess } from '../../services/device/cameraAccess';
 import { openSettings } from '../../services/device/systemSettings';
-import { useInFront } from './useInFront';
+import { useInFront } from '../useInFront';
 
 /** Read again on each return to the screen, since the answer may have changed in Settings. `ask` prompts at once. */
 export function useCameraPermission({ ask = false } = {}) {

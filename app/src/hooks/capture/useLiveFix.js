@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { followPosition } from '../../services/capture/followPosition';
 import { openSettings } from '../../services/device/systemSettings';
-import { useInFront } from './useInFront';
+import { useInFront } from '../useInFront';
 
 const START = { status: 'asking', approximate: false, latest: null };
 

@@ -1,10 +1,8 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import { groupByPhase } from '@proof/domain/photo/arrangePhotos';
-import { standingOn } from '@proof/domain/visit/standing';
+import { isWorkingOn } from '../../helpers/isWorkingOn';
 import { useVisit } from '../office/useVisits';
 import { useWorkspace } from '../useWorkspace';
-
-export const isOnSite = (visit, user) => standingOn(visit, { userId: user.id, now: Date.now() }) === 'on_site';
 
 function combine({ own, served, working }) {
   if (!own || !served) return own ?? served;
@@ -25,7 +23,7 @@ export function useVisitPhotos(visitId) {
   const query = useVisit(visitId);
 
   const data = useMemo(() => {
-    const working = Boolean(own) && isOnSite(own, user);
+    const working = Boolean(own) && isWorkingOn(own, user);
     const visit = combine({ own, served: query.data, working });
     return visit && { visit, working, photos: groupByPhase(visit.photos).flatMap((group) => group.photos) };
   }, [own, query.data, user]);

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { MINUTE } from '@proof/domain/time/localTime';
-import { useInFront } from '../capture/useInFront';
+import { useInFront } from '../useInFront';
 
 /** The time in milliseconds, kept within a minute of the clock while the app is in front. */
 export function useNow() {

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useInFront } from '../capture/useInFront';
+import { useInFront } from '../useInFront';
 import { useWorkspace } from '../useWorkspace';
 
 const FIRST_LOOK_MS = 1500;

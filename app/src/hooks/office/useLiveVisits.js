@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { MINUTE } from '@proof/domain/time/localTime';
 import { watchVisits } from '../../services/live/watchVisits';
-import { useInFront } from '../capture/useInFront';
+import { useInFront } from '../useInFront';
 
 const POLL_MS = 10_000;
 const IDLE_POLL_MS = MINUTE;

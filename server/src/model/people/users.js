@@ -1,3 +1,4 @@
+import { OFFICE_ROLES } from '@proof/domain/roles';
 import { checkedGrant, requireMayTouchRole } from '../../access/grants.js';
 import { findIn } from '../../access/lookup.js';
 import { visibleUsers } from '../../access/setup.js';
@@ -8,8 +9,6 @@ import { afterUserChange } from '../visits/followSetup.js';
 import { keepRevision } from '../visits/revisions.js';
 import { grantColumns, grantOf } from './grantColumns.js';
 import { presentUser } from './readUsers.js';
-
-const OFFICE_ROLES = ['owner', 'manager'];
 
 export const deactivation = (now) => ({ active: 0, deactivatedAt: now.toISOString() });
 export const REACTIVATION = { active: 1, deactivatedAt: null };

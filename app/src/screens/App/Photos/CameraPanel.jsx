@@ -14,13 +14,13 @@ import GpsState from '../../../components/photos/GpsState';
 import PhaseSwitch from '../../../components/photos/PhaseSwitch';
 import ShutterButton from '../../../components/photos/ShutterButton';
 import { palette, space } from '../../../core/theme';
+import { isWorkingOn } from '../../../helpers/isWorkingOn';
 import { useCameraPermission } from '../../../hooks/capture/useCameraPermission';
 import { useFramingGuide } from '../../../hooks/capture/useFramingGuide';
-import { useInFront } from '../../../hooks/capture/useInFront';
+import { useInFront } from '../../../hooks/useInFront';
 import { useLiveFix } from '../../../hooks/capture/useLiveFix';
 import { useShutter } from '../../../hooks/capture/useShutter';
 import { useViewfinder } from '../../../hooks/capture/useViewfinder';
-import { isOnSite } from '../../../hooks/capture/useVisitPhotos';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import CameraNotice from './CameraNotice';
 import GuidePicker from './GuidePicker';
@@ -42,7 +42,7 @@ export default function CameraPanel({ visit, firstPhase, item, onDone }) {
   const { shoot, busy, problem } = useShutter({ visit, location, takePicture: viewfinder.takePicture });
 
   const shot = { phase, itemId: item?.itemId, pairedWith: framing.before?.id };
-  const refusal = isOnSite(visit, user) ? photoRefusal(visit, shot) : 'not_checked_in';
+  const refusal = isWorkingOn(visit, user) ? photoRefusal(visit, shot) : 'not_checked_in';
 
   return (
     <>

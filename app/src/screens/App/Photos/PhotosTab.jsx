@@ -12,9 +12,9 @@ import Page from '../../../components/molecules/Page';
 import CameraDenied from '../../../components/photos/CameraDenied';
 import PhaseButton from '../../../components/photos/PhaseButton';
 import { space, tones } from '../../../core/theme';
+import { isWorkingOn } from '../../../helpers/isWorkingOn';
 import { useCameraPermission } from '../../../hooks/capture/useCameraPermission';
 import { useLowStorage } from '../../../hooks/capture/useLowStorage';
-import { isOnSite } from '../../../hooks/capture/useVisitPhotos';
 import { useWhileFocused } from '../../../hooks/capture/useWhileFocused';
 import { useFieldVisit } from '../../../hooks/field/useFieldVisit';
 import { useWorkspace } from '../../../hooks/useWorkspace';
@@ -56,7 +56,7 @@ export default function PhotosTab({ visitId }) {
             phase={phase}
             detail={detailOf(phase)}
             next={phase === next}
-            disabled={denied || !isOnSite(visit, user) || Boolean(photoRefusal(visit, { phase }))}
+            disabled={denied || !isWorkingOn(visit, user) || Boolean(photoRefusal(visit, { phase }))}
             onPress={() => navigation.navigate('Camera', { visitId, phase })}
           />
         ))}

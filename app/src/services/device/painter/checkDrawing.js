@@ -1,3 +1,4 @@
+import { toByteArray } from 'base64-js';
 import { SaveFormat } from 'expo-image-manipulator';
 import decodeJpeg from 'jpeg-js/lib/decoder';
 
@@ -10,8 +11,8 @@ const BAND_LEVEL = 110;
 async function levelsOf(image, darkroom) {
   const { uri, base64 } = await image.saveAsync({ format: SaveFormat.JPEG, compress: 1, base64: true });
   darkroom.discardLater(uri);
-  const bytes = Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
-  return decodeJpeg(bytes, { useTArray: true, formatAsRGBA: false }).data;
+
+  return decodeJpeg(toByteArray(base64), { useTArray: true, formatAsRGBA: false }).data;
 }
 
 async function sceneOf(image, { width, band }, darkroom) {
