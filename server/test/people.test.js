@@ -25,6 +25,7 @@ test('an invite is mailed with a link, in the company language, with its name ke
   assert.deepEqual([toStaff.length, toContact.length], [1, 1]);
   assert.equal(toStaff[0].subject, 'Únete a Brillo <b> & "Hijos" en Proof Service');
   assert.ok(toStaff[0].html.includes('Brillo &lt;b&gt; &amp; &quot;Hijos&quot;'));
+  assert.match(toStaff[0].text, /acepta la invitación[^]*accept the invite/);
   assert.ok(toContact[0].text.includes(`${server.url}/app/portal`));
 });
 

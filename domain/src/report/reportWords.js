@@ -34,6 +34,7 @@ const en = {
     attached: 'The full report is attached as a PDF.',
     address: 'Address',
     portal: 'See this visit online',
+    reply: 'Reply to this email with any question, or to ask for access to the portal.',
   },
 };
 
@@ -73,6 +74,7 @@ const es = {
     attached: 'El informe completo va adjunto en PDF.',
     address: 'Dirección',
     portal: 'Ver esta visita en línea',
+    reply: 'Responda a este correo si tiene alguna duda o para pedir acceso al portal.',
   },
 };
 

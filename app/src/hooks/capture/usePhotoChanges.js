@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isManager } from '../../data/roles';
+import { fileStemOf } from '../../helpers/fileStemOf';
 import { photosApi } from '../../services/api/photos';
 import { saveFile } from '../../services/device/saveFile';
 import { useCachedQuery } from '../useCachedQuery';
@@ -8,7 +9,7 @@ import { useToast } from '../useToast';
 import { useWorkspace } from '../useWorkspace';
 
 /** What this person may do to a photo. An action that is not allowed is missing. */
-export function usePhotoChanges({ photo, working }) {
+export function usePhotoChanges({ visit, photo, working }) {
   const { t } = useTranslation();
   const { showDone } = useToast();
   const { user, fieldWork } = useWorkspace();
@@ -18,7 +19,8 @@ export function usePhotoChanges({ photo, working }) {
   const download = received && (() => attempt(saveCopy));
 
   async function saveCopy() {
-    const outcome = await saveFile(await photosApi.file(id), `${id}.jpg`, 'image/jpeg');
+    const name = `${fileStemOf(visit)}-${photo.phase}-${id.slice(0, 8)}.jpg`;
+    const outcome = await saveFile(await photosApi.file(id), name, 'image/jpeg');
     if (outcome?.savedSilently) showDone(t('common.saved'));
   }
 

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { fileStemOf } from '../../helpers/fileStemOf';
 import { reportsApi } from '../../services/api/reports';
 import { showPdf } from '../../services/device/showPdf';
 import { useCachedQuery } from '../useCachedQuery';
@@ -7,15 +8,13 @@ import { useConfirm } from '../useConfirm';
 import { useSave } from '../useSave';
 import { useToast } from '../useToast';
 
-const fileNameOf = ({ site, date }) => `${site.name.replace(/[^\p{L}\p{N}]+/gu, '-').slice(0, 60)}-${date}.pdf`;
-
 export const useDeliveries = (visitId) =>
   useCachedQuery(['visits', 'deliveries', visitId], () => reportsApi.deliveries(visitId));
 
 export function useReportDownload(visit) {
   const { showError } = useToast();
   const { mutate, isPending } = useMutation({
-    mutationFn: async () => showPdf(await reportsApi.download(visit.id), fileNameOf(visit)),
+    mutationFn: async () => showPdf(await reportsApi.download(visit.id), `${fileStemOf(visit)}.pdf`),
     networkMode: 'always',
     onError: (error) => showError(error),
   });

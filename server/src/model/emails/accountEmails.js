@@ -2,7 +2,7 @@ import { textOn } from '@proof/domain/colour';
 import { markup } from '@proof/domain/report/markup';
 import { WORDS } from './words.js';
 
-const page = (language, intro, centrepiece, note) =>
+const page = (language, intro, centrepiece, ...notes) =>
   String(markup`
     <!doctype html>
     <html lang="${language}">
@@ -10,7 +10,7 @@ const page = (language, intro, centrepiece, note) =>
       <div style="max-width:480px;margin:0 auto">
         <p>${intro}</p>
         <p style="margin:28px 0">${centrepiece}</p>
-        <p style="font-size:14px;color:#4A5060">${note}</p>
+        ${notes.map((note) => markup`<p style="font-size:14px;color:#4A5060">${note}</p>`)}
       </div>
     </body>
     </html>`);
@@ -40,12 +40,16 @@ export function inviteEmail({ name, language, brandColor }, { email, role }, pub
     role === 'client'
       ? [words.clientSubject(name), words.clientIntro(name), words.clientButton, `${publicUrl}/app/portal`]
       : [words.staffSubject(name), words.staffIntro(name), words.staffButton, `${publicUrl}/app`];
-  const note = words.inviteNote(email);
+  // Crews often speak another language than the one that their company reports in.
+  const translations = Object.values(WORDS)
+    .filter((other) => role === 'crew' && other !== words)
+    .map((other) => `${other.staffIntro(name)} ${other.inviteNote(email)}`);
+  const notes = [words.inviteNote(email), ...translations];
   const style = `padding:14px 24px;border-radius:4px;font-weight:bold;text-decoration:none;background:${brandColor};color:${textOn(brandColor)}`;
   return {
     fromName: name,
     subject,
-    text: [intro, `${label}: ${url}`, note].join('\n\n'),
-    html: page(language, intro, markup`<a href="${url}" style="${style}">${label}</a>`, note),
+    text: [intro, `${label}: ${url}`, ...notes].join('\n\n'),
+    html: page(language, intro, markup`<a href="${url}" style="${style}">${label}</a>`, ...notes),
   };
 }

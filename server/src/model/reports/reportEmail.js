@@ -41,7 +41,7 @@ function emailHtml(brand, words, { summary, facts, notices, link, verifyUrl }) {
       <table role="presentation" style="width:100%;table-layout:fixed;border-collapse:collapse;font:inherit">${facts.map(factRow)}</table>
       ${notices.map((notice) => markup`<p style="padding:10px;background:${cautionTint};color:${caution}">${notice}</p>`)}
       <p><a href="${link}" style="${branded};display:inline-block;padding:12px 20px;text-decoration:none">${words.email.portal}</a></p>
-      <p style="font-size:13px"><a href="${verifyUrl}" style="color:${muted}">${words.verify}</a></p>
+      <p style="font-size:13px;color:${muted}">${words.email.reply}<br><a href="${verifyUrl}" style="color:${muted}">${words.verify}</a></p>
     </div>`.toString();
 }
 
@@ -63,6 +63,7 @@ export function reportEmail({ publicUrl, mailFrom }, { report, bytes }, roundId)
       facts.map(([label, value]) => `${label}: ${value}`).join('\n'),
       ...notices,
       `${words.email.portal}: ${link}`,
+      words.email.reply,
       `${words.verify}: ${verifyUrl}\n`,
     ].join('\n\n'),
     html: emailHtml(brand, words, { summary, facts, notices, link, verifyUrl }),

@@ -15,11 +15,11 @@ import { useToast } from '../../../hooks/useToast';
 
 const hidingSchema = photoChangeSchema.shape({ reason: photoChangeSchema.fields.reason.required() });
 
-export default function PhotoActions({ photo, working, onDiscarded }) {
+export default function PhotoActions({ visit, photo, working, onDiscarded }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { showError } = useToast();
-  const { caption, discard, setHidden, download } = usePhotoChanges({ photo, working });
+  const { caption, discard, setHidden, download } = usePhotoChanges({ visit, photo, working });
   const [dialog, setDialog] = useState(null);
   const closing = { onDismiss: () => setDialog(null), onSaved: () => setDialog(null) };
   const hiding = photo.hidden ? 'show' : 'hide';

@@ -68,6 +68,7 @@ export default function ViewerPanel({ visit, photos, working, photoId, onShow, o
           onPress={() => setFactsShown(!factsShown)}
         />
         <PhotoActions
+          visit={visit}
           photo={photo}
           working={working}
           onDiscarded={() => (neighbour ? onShow(neighbour.id) : onClose())}

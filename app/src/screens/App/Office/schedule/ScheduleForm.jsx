@@ -18,6 +18,8 @@ import CrewFields from '../shared/CrewFields';
 import EndScheduleButton from './EndScheduleButton';
 import { blankSchedule, scheduleBody } from './scheduleValues';
 
+const DAWN = '05:00';
+
 /** Edits `schedule`, or makes a new one, which may start as a copy of `model` for another site. */
 export default function ScheduleForm({ sites, templates, schedule, model, date }) {
   const { t, i18n } = useTranslation();
@@ -48,7 +50,7 @@ export default function ScheduleForm({ sites, templates, schedule, model, date }
       onSaved={leave}
       after={schedule && <EndScheduleButton schedule={schedule} />}
     >
-      {({ values: { siteId, repeat } }) => (
+      {({ values: { siteId, startTime, repeat } }) => (
         <>
           {schedule && <Notice message={t('office.schedule.editHint')} />}
           <SelectField name="siteId" label={t('office.fields.site')} options={asOptions(sites)} />
@@ -67,6 +69,9 @@ export default function ScheduleForm({ sites, templates, schedule, model, date }
               zone: sites.find(({ id }) => id === siteId)?.timeZone ?? company.timeZone,
             })}
           />
+          {Boolean(startTime) && startTime < DAWN && repeat !== 'daily' && (
+            <Notice message={t('office.schedule.smallHours', { time: startTime })} />
+          )}
           <ChipsField
             name="repeat"
             label={t('office.fields.repeat')}

@@ -6,12 +6,12 @@ import SelectField from '../../../../components/form/SelectField';
 
 const readable = (name) => name.replaceAll('_', ' ');
 
-// A phone's JavaScript engine cannot list its zones. The cities let people search for the place that they know.
+// A phone's JavaScript engine cannot list its zones. People search by the name or city that they know.
 const OPTIONS = zones
-  .map(({ name, countryName, mainCities }) => ({
+  .map(({ name, alternativeName, countryName, mainCities }) => ({
     value: name,
     label: readable(name),
-    detail: `${countryName}: ${mainCities.join(', ')}`,
+    detail: `${alternativeName} · ${countryName}: ${mainCities.join(', ')}`,
   }))
   .sort((first, second) => (first.value < second.value ? -1 : 1));
 
