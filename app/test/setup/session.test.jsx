@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { http } from '../../src/services/api/http';
 import { fakeKeychain } from '../fakes/expo-secure-store';
 import { fakeLocation } from '../fakes/expo-location';
 import { fill, goTo, gone, openApp, press, reopenApp, see, signIn, until } from '../support/app';
@@ -29,6 +30,18 @@ async function checkedInOffline() {
   await press('Back');
   return { firm, ana, visit };
 }
+
+test('someone whose codes a stranger has used up signs in with the long one', async () => {
+  const { email } = await (await createFirm(server)).hire('Ana Ruiz');
+  for (let asked = 0; asked < 10; asked += 1) await http.post(`${server.url}/auth/start`, { email });
+  await openApp(server);
+  await fill('Server address', server.url);
+  await fill('Email', email);
+  await press('Send code');
+  await see(/one of 16 digits/);
+  await fill('Code', /[\d ]{19}/.exec((await server.mail()).at(-1).text)[0]);
+  await see('No visits today');
+});
 
 test('a wrong code is refused beside its field, and an invite is joined only by accepting it', async () => {
   const firm = await createFirm(server);
