@@ -2,7 +2,7 @@ import { ROLES } from '../roles.js';
 import { choice, email, flag, id, idList, pageFields, record, text, textFlag } from './fields.js';
 import { LONGEST, MOST } from './lengths.js';
 
-const standing = {
+const grant = {
   clientId: id().nullable(),
   teamIds: idList(MOST.teams),
   managesTeamIds: idList(MOST.teams).nullable(),
@@ -10,17 +10,17 @@ const standing = {
 };
 
 export const newInvite = record({
-  ...standing,
+  ...grant,
   id: id(),
   email: email().required(),
   role: choice(ROLES).required(),
-  clientId: standing.clientId.when('role', { is: 'client', then: (clientId) => clientId.required() }),
+  clientId: grant.clientId.when('role', { is: 'client', then: (clientId) => clientId.required() }),
 });
 
 export const inviteFilters = record({ ...pageFields, status: choice(['pending', 'accepted', 'revoked']) });
 
 export const userChanges = record({
-  ...standing,
+  ...grant,
   name: text(LONGEST.name).required(),
   role: choice(ROLES),
   active: flag(),
@@ -35,4 +35,4 @@ export const userFilters = record({
   clientId: id(),
 });
 
-export const inviteChanges = record({ ...standing, role: choice(ROLES) });
+export const inviteChanges = record({ ...grant, role: choice(ROLES) });

@@ -13,7 +13,7 @@ const togetherWith = (other) => ({
   test: (value, { parent }) => !absent(value) || absent(parent[other]),
 });
 
-export const photoUploadSchema = record({
+export const photoUpload = record({
   id: id().nullable(),
   phase: choice(PHOTO_PHASES).required(),
   takenAt: instant().required(),
@@ -30,12 +30,12 @@ export const photoUploadSchema = record({
   caption: caption(),
 });
 
-export const photoChangeSchema = record({
+export const photoChanges = record({
   caption: caption(),
   hidden: flag(),
   reason: text(REASON_LENGTH.max).nullable(),
 });
 
-export const reportUploadSchema = record({ evidenceHash: sha256().nullable() });
+export const reportUpload = record({ evidenceHash: sha256().nullable() });
 
-export const resendSchema = record({ omitMissingPhotos: flag() });
+export const resendRequest = record({ omitMissingPhotos: flag() });

@@ -1,20 +1,20 @@
 import { HOUR, millis } from '@proof/domain/time/localTime';
 import { LRUCache } from 'lru-cache';
 import { refusal } from '../errors.js';
-import { loadStanding } from './standing.js';
+import { loadAccess } from './loadAccess.js';
 import { hashOfSecret, TOKEN_LIFE } from './tokens.js';
 
-// A person counts as one, and so does each site that their standing lists.
+// A person counts as one, and so does each site that their access lists.
 const CACHE_SIZE = 250_000;
 const sizeOf = ({ teamSiteIds, siteIds }) => 20 + teamSiteIds.size + (siteIds?.length ?? 0);
 
 /**
  * Gives a function from an Authorization header to the actor. It costs one query, which also reads the number of
- * the company's last setup change; a cached standing is used only while that number is the one it was built at.
+ * the company's last setup change; cached access is used only while that number is the one it was built at.
  * So a change of access holds from the next request, whichever process made it.
  */
 export function authenticator({ db, clock, log }) {
-  const standings = new LRUCache({ maxSize: CACHE_SIZE, sizeCalculation: sizeOf });
+  const accessByUser = new LRUCache({ maxSize: CACHE_SIZE, sizeCalculation: sizeOf });
   const sessionQuery = db.read
     .selectFrom('sessions')
     .leftJoin('users', 'users.id', 'sessions.userId')
@@ -31,12 +31,12 @@ export function authenticator({ db, clock, log }) {
       )
       .catch((error) => log.warn({ err: error }, 'The use of a token could not be noted'));
 
-  async function standingOf({ userId, setupSeq }) {
-    const known = standings.get(userId);
+  async function accessOf({ userId, setupSeq }) {
+    const known = accessByUser.get(userId);
     if (known?.setupSeq === setupSeq) return known;
-    const standing = { ...(await loadStanding(db.read, userId)), setupSeq };
-    standings.set(userId, standing);
-    return standing;
+    const access = { ...(await loadAccess(db.read, userId)), setupSeq };
+    accessByUser.set(userId, access);
+    return access;
   }
 
   return async function authenticate(authorization = '') {
@@ -49,7 +49,7 @@ export function authenticator({ db, clock, log }) {
     if (!session || idleFor > TOKEN_LIFE) throw refusal('unauthenticated');
     if (idleFor > HOUR) await noteUse(tokenHash, now);
 
-    const standing = session.userId ? await standingOf(session) : { userId: null };
-    return { ...standing, email: session.email, tokenHash, companySeq: session.seq };
+    const access = session.userId ? await accessOf(session) : { userId: null };
+    return { ...access, email: session.email, tokenHash, companySeq: session.seq };
   };
 }

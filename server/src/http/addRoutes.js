@@ -45,6 +45,8 @@ export function addRoutes(app, deps, routes) {
         const body = route.body ? readBody(route.body, request.body) : request.body;
         if (route.status) reply.code(route.status);
         const answer = await route.handler({ deps, actor: request.actor, params, query, body, request, reply });
+        // Work that was kept aside for a manager gets a receipt in place of the record.
+        if (route.access === 'handIn' && answer.held) reply.code(202);
         return answer === undefined ? reply.code(204).send() : answer;
       },
     });

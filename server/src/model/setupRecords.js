@@ -4,7 +4,7 @@ import { fold } from '@proof/domain/text/fold';
 import { readPage } from '../db/paging.js';
 import { whereWordsOccur } from '../db/search.js';
 
-/** A transaction that changes a company's setup. Raising `setupSeq` drops every cached standing in the company. */
+/** A transaction that changes a company's setup. Raising `setupSeq` drops the cached access of all its people. */
 export const writeSetup = ({ db }, companyId, work) =>
   db.writeCompany(companyId, async (trx, seq) => {
     await trx.updateTable('companies').set({ setupSeq: seq }).where('id', '=', companyId).execute();

@@ -1,4 +1,4 @@
-import { photoChangeSchema, photoUploadSchema } from '@proof/domain/schemas/photo';
+import { photoChanges, photoUpload } from '@proof/domain/schemas/photo';
 import { deviceTimeOf } from '../http/deviceTime.js';
 import { sendFile } from '../http/sendFile.js';
 import { withUpload } from '../http/withUpload.js';
@@ -29,17 +29,14 @@ export const routes = [
     url: '/visits/:id/photos',
     access: 'handIn',
     summary: 'Upload a photo, as multipart fields and then a JPEG `file`',
-    form: photoUploadSchema,
-    async handler({ deps, actor, params: { id: visitId }, request, reply }) {
+    form: photoUpload,
+    status: 201,
+    async handler({ deps, actor, params: { id: visitId }, request }) {
       await visitForWork(deps.db.read, actor, visitId, deps.clock.now());
       const deviceTime = deviceTimeOf(request);
-      const answer = await withUpload(
-        { request, deps },
-        { schema: photoUploadSchema, mostBytes: MOST_PHOTO_BYTES },
-        (fields, bytes) => receivePhoto(deps, { actor, visitId, fields, bytes, deviceTime }),
+      return withUpload({ request, deps }, { schema: photoUpload, mostBytes: MOST_PHOTO_BYTES }, (fields, bytes) =>
+        receivePhoto(deps, { actor, visitId, fields, bytes, deviceTime }),
       );
-      reply.code(answer.held ? 202 : 201);
-      return answer;
     },
   },
   {
@@ -54,12 +51,8 @@ export const routes = [
     url: '/photos/:id',
     access: 'handIn',
     summary: 'Caption, hide or show a photo',
-    body: photoChangeSchema,
-    async handler({ deps, actor, params, body, reply }) {
-      const answer = await changePhoto(deps, actor, params.id, body);
-      if (answer.held) reply.code(202);
-      return answer;
-    },
+    body: photoChanges,
+    handler: ({ deps, actor, params, body }) => changePhoto(deps, actor, params.id, body),
   },
   {
     method: 'GET',

@@ -1,5 +1,5 @@
 import { pageFields, record } from '@proof/domain/schemas/fields';
-import { reportUploadSchema, resendSchema } from '@proof/domain/schemas/photo';
+import { reportUpload, resendRequest } from '@proof/domain/schemas/photo';
 import { sendFile } from '../http/sendFile.js';
 import { withUpload } from '../http/withUpload.js';
 import { listDeliveries } from '../model/reports/deliveries.js';
@@ -15,16 +15,14 @@ export const routes = [
     url: '/visits/:id/report',
     access: 'handIn',
     summary: 'Upload the report that a phone built, as a multipart PDF `file`',
-    form: reportUploadSchema,
-    async handler({ deps, actor, params: { id: visitId }, request, reply }) {
+    form: reportUpload,
+    async handler({ deps, actor, params: { id: visitId }, request }) {
       await visitForWork(deps.db.read, actor, visitId, deps.clock.now());
-      const answer = await withUpload(
+      return withUpload(
         { request, deps },
-        { schema: reportUploadSchema, mostBytes: MOST_PDF_BYTES },
+        { schema: reportUpload, mostBytes: MOST_PDF_BYTES },
         ({ evidenceHash }, bytes) => receiveDevicePdf(deps, { actor, visitId, evidenceHash, bytes }),
       );
-      if (answer.held) reply.code(202);
-      return answer;
     },
   },
   {
@@ -32,11 +30,7 @@ export const routes = [
     url: '/visits/:id/report/build',
     access: 'handIn',
     summary: 'Say that no PDF will come from the phone, so that the server builds the report without waiting',
-    async handler({ deps, actor, params, reply }) {
-      const answer = await leaveReportToServer(deps, actor, params.id);
-      if (answer.held) reply.code(202);
-      return answer;
-    },
+    handler: ({ deps, actor, params }) => leaveReportToServer(deps, actor, params.id),
   },
   {
     method: 'GET',
@@ -53,7 +47,7 @@ export const routes = [
     url: '/visits/:id/report/resend',
     access: 'office',
     summary: 'Send the report again, or send it without the photos that never arrived',
-    body: resendSchema,
+    body: resendRequest,
     handler: ({ deps, actor, params, body }) => resendReport(deps, actor, params.id, body),
   },
   {

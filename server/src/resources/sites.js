@@ -20,10 +20,7 @@ export const routes = [
     access: 'handIn',
     body: anyNewSite,
     status: 201,
-    handler({ deps, actor, body, reply }) {
-      if (!actor.active) reply.code(202);
-      return createSite(deps, actor, body);
-    },
+    handler: ({ deps, actor, body }) => createSite(deps, actor, body),
   },
   {
     method: 'GET',

@@ -47,9 +47,9 @@ export const routes = [
     access: 'handIn',
     summary: 'Plan a visit, or merge field work into it',
     body: visitWrite,
-    async handler({ deps, actor, params, body, request, reply }) {
+    async handler({ deps, actor, params, body, request }) {
       const answer = await putVisit(deps, actor, params.id, body, deviceTimeOf(request));
-      if (answer.held) reply.code(202);
+
       return thenReports(deps, answer);
     },
   },

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { RADIUS_M } from '@proof/domain/limits';
 import { madeEarlier } from '../../access/lookup.js';
-import { loadCompany } from '../../access/standing.js';
+import { loadCompany } from '../../db/loadCompany.js';
 import { actAs } from '../accounts/sessions.js';
 import { spendQuota } from '../quotas.js';
 import { insertRow, newRecord, updateRow, writeSetup } from '../setupRecords.js';

@@ -1,5 +1,5 @@
 import { findIn } from '../../access/lookup.js';
-import { loadStanding } from '../../access/standing.js';
+import { loadAccess } from '../../access/loadAccess.js';
 import { fromJson } from '../../db/json.js';
 import { refusal } from '../../errors.js';
 import { actAs } from '../accounts/sessions.js';
@@ -36,6 +36,6 @@ export async function acceptInvite(deps, actor, id, name) {
     const user = invite.status === 'pending' ? await join(deps, trx, seq, invite, name, known) : known;
     if (!user?.active) throw refusal('invite_closed');
     await actAs(trx, actor, user.id, deps.clock.now());
-    return presentUser(trx, await loadStanding(trx, user.id), user);
+    return presentUser(trx, await loadAccess(trx, user.id), user);
   });
 }

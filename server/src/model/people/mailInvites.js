@@ -1,5 +1,5 @@
 import { MINUTE, instantAfter } from '@proof/domain/time/localTime';
-import { loadCompany } from '../../access/standing.js';
+import { loadCompany } from '../../db/loadCompany.js';
 import { refusalsOf } from '../../external/mail/failures.js';
 import { inviteEmail } from '../emails/accountEmails.js';
 

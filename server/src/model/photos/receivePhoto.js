@@ -4,7 +4,7 @@ import { acceptsWorkAt } from '@proof/domain/visit/standing';
 import { awaitedPhotoIds } from '@proof/domain/visit/visitPhotos';
 import { invalid, isRefusal, refusal } from '../../errors.js';
 import { inspectJpeg } from '../../external/images/inspectJpeg.js';
-import { afterVisitWork, wakeReports } from '../reports/followVisit.js';
+import { advanceReport, wakeReports } from '../reports/followVisit.js';
 import { visitForWork } from '../visits/findVisit.js';
 import { heardFrom } from '../visits/heardFrom.js';
 import { holdPhoto } from '../visits/heldWork.js';
@@ -72,7 +72,7 @@ async function record(deps, trx, seq, { actor, facts, hasOwnId, deviceTime }) {
   if (holdCause) {
     const holding = await holdPhoto(deps, trx, seq, visit, { caller: actor, cause: holdCause, photo });
     // Being held, it may no longer be one that a colleague's report waits for.
-    const saved = await saveVisit(deps, trx, seq, holding, await afterVisitWork(deps, trx, seq, holding));
+    const saved = await saveVisit(deps, trx, seq, holding, await advanceReport(deps, trx, holding));
     return { answer: receipt(photo), isNew: true, visit: saved };
   }
   const heard = heardFrom(await joinVisit(trx, visit, photo), {
@@ -81,7 +81,7 @@ async function record(deps, trx, seq, { actor, facts, hasOwnId, deviceTime }) {
     deviceTime,
     now,
   });
-  const saved = await saveVisit(deps, trx, seq, visit, await afterVisitWork(deps, trx, seq, heard));
+  const saved = await saveVisit(deps, trx, seq, visit, await advanceReport(deps, trx, heard));
   return { answer: photo, isNew: true, visit: saved };
 }
 

@@ -3,7 +3,7 @@ import { joinVisit } from './joinVisit.js';
 import { photoRow, updatePhotoRow } from './photoRows.js';
 
 /** Lets a held photo into its visit, with whatever caption its taker has given it since. The visit is not saved. */
-export async function releaseHeldPhoto(_deps, trx, visit, { id }) {
+export async function releaseHeldPhoto(trx, visit, { id }) {
   const { record } = await photoRow(trx, id);
   // The release may have taken the visit to another site.
   const photo = hasPosition(record) ? { ...record, distanceM: Math.round(distanceM(record, visit.site)) } : record;

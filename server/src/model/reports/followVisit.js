@@ -5,7 +5,7 @@ import { newRound, reportRow, updateReportRow, withReportStatus } from './report
  * Call just before saving any change to a visit. It starts or unblocks the report of a completed one, and gives the
  * visit to save. Once a report has gone out, nothing here sends another.
  */
-export async function afterVisitWork({ clock }, trx, _seq, visit) {
+export async function advanceReport({ clock }, trx, visit) {
   if (visit.state !== 'completed') return visit;
   const row = await reportRow(trx, visit.id);
   if (!row) {

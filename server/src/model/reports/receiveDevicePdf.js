@@ -1,9 +1,10 @@
+import { hash } from 'node:crypto';
 import { invalid, refusal } from '../../errors.js';
 import { visitForWork } from '../visits/findVisit.js';
 import { loadVisit } from '../visits/store.js';
 import { readyAt } from './readiness.js';
 import { filesOf, storePdf } from './reportFiles.js';
-import { describeReport, sha256Of } from './reportHashes.js';
+import { describeReport } from './reportHashes.js';
 import { reportRow, updateReportRow } from './reportRows.js';
 
 export const MOST_PDF_BYTES = 50 * 1024 * 1024;
@@ -38,7 +39,7 @@ export async function receiveDevicePdf(deps, { actor, visitId, evidenceHash: cla
   const { db, clock } = deps;
   const { visit, holdCause } = await visitForWork(db.read, actor, visitId, clock.now());
   if (!isWholePdf(bytes)) throw invalid({ file: { code: 'not_a_pdf' } });
-  const sha256 = sha256Of(bytes);
+  const sha256 = hash('sha256', bytes);
   if (holdCause) return { id: visitId, sha256, held: true };
   if (visit.state !== 'completed') throw refusal('visit_not_completed');
 

@@ -1,14 +1,14 @@
-import { randomUUID } from 'node:crypto';
-import { loadCompany } from '../../access/standing.js';
+import { hash, randomUUID } from 'node:crypto';
+import { loadCompany } from '../../db/loadCompany.js';
 import { renderReport } from './renderReport.js';
-import { describeReport, sha256Of } from './reportHashes.js';
+import { describeReport } from './reportHashes.js';
 
 export const filesOf = (db, visitId) =>
   db.selectFrom('reportFiles').selectAll().where('visitId', '=', visitId).orderBy('receivedAt', 'desc').execute();
 
 /** Puts a PDF in the media store, and gives the row that would name it. */
 export async function storePdf({ media, clock }, visit, bytes, { source, evidenceHash }) {
-  const [sha256, receivedAt] = [sha256Of(bytes), clock.now().toISOString()];
+  const [sha256, receivedAt] = [hash('sha256', bytes), clock.now().toISOString()];
   const { id: visitId, companyId } = visit;
   const storagePath = `reports/${companyId}/${receivedAt.slice(0, 7)}/${visitId}-${sha256}.pdf`;
   await media.put(storagePath, bytes);

@@ -1,10 +1,8 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { evidenceText } from '@proof/domain/report/evidenceText';
 import { reportModel } from '@proof/domain/report/reportModel';
 import { awaitedPhotoIds } from '@proof/domain/visit/visitPhotos';
 import { logoUrlOf } from '../companies/logoUrl.js';
-
-export const sha256Of = (content) => createHash('sha256').update(content).digest('hex');
 
 /**
  * A visit's report, with three digests:
@@ -17,8 +15,8 @@ export function describeReport(visit, company) {
   const photoIds = [...report.photoIds, ...awaitedPhotoIds(visit)].sort();
   return {
     report,
-    evidenceHash: sha256Of(evidenceText(report)),
-    factsHash: sha256Of(evidenceText({ evidence: report.evidence })),
-    outlineHash: sha256Of(evidenceText({ evidence: { ...report.evidence, groups: photoIds } })),
+    evidenceHash: hash('sha256', evidenceText(report)),
+    factsHash: hash('sha256', evidenceText({ evidence: report.evidence })),
+    outlineHash: hash('sha256', evidenceText({ evidence: { ...report.evidence, groups: photoIds } })),
   };
 }

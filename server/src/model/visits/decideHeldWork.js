@@ -2,7 +2,7 @@ import { withStateOfWork } from '@proof/domain/visit/mergeWork';
 import { WorkRefusal } from '@proof/domain/visit/refusal';
 import { viewOf } from '../../access/visits.js';
 import { releaseHeldPhoto } from '../photos/releaseHeldPhoto.js';
-import { afterVisitWork } from '../reports/followVisit.js';
+import { advanceReport } from '../reports/followVisit.js';
 import { applyAction } from './applyAction.js';
 import { withCrew } from './copySetup.js';
 import { managedVisit } from './findVisit.js';
@@ -37,7 +37,7 @@ async function letIn(deps, trx, seq, setup, visit, row) {
   const { work, ...sent } = JSON.parse(row.body);
   // A PDF that comes with held work is not kept, so none is waited for.
   if (row.kind === 'checkOut') work.reportFrom = 'server';
-  if (row.kind === 'photo') return releaseHeldPhoto(deps, trx, visit, work);
+  if (row.kind === 'photo') return releaseHeldPhoto(trx, visit, work);
   const context = { ...sent, user: { id: row.userId, name: row.userName }, now: row.receivedAt, released: true };
   // Taking in the news that someone was there takes the cancellation back.
   const open = row.kind === 'tick' ? visit : withStateOfWork({ ...visit, cancelledAt: null });
@@ -61,7 +61,7 @@ async function release(deps, trx, seq, actor, visit, rows) {
     merged = next ?? merged;
   }
   merged = withInternal({ ...merged, heldCount: 0 }, { heldCheckIns: elsewhere });
-  return afterVisitWork(deps, trx, seq, merged);
+  return advanceReport(deps, trx, merged);
 }
 
 async function dismiss(deps, trx, seq, actor, visit, rows) {

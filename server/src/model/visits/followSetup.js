@@ -1,6 +1,6 @@
 // Carries a change of the setup to the visits that have not started, in the transaction that makes the change.
 import { stateAt } from '@proof/domain/visit/state';
-import { afterVisitWork } from '../reports/followVisit.js';
+import { advanceReport } from '../reports/followVisit.js';
 import {
   dropTeamFromSchedules,
   dropTemplateFromSchedules,
@@ -34,7 +34,7 @@ const giveFirstClient = (deps, trx, seq, site) =>
     if (visit.clientId) return visit;
     const addressed = { ...visit, site: { ...visit.site, address: visit.site.address || site.address } };
     const adopted = await withClient(setup, addressed, site.clientId);
-    return afterVisitWork(deps, trx, seq, adopted);
+    return advanceReport(deps, trx, adopted);
   });
 
 export async function afterSiteChange(deps, trx, seq, { before, after }) {

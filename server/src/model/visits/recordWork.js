@@ -3,7 +3,7 @@ import { WorkRefusal } from '@proof/domain/visit/refusal';
 import { attendanceOf } from '@proof/domain/visit/standing';
 import { readsVisit } from '../../access/visits.js';
 import { refusal } from '../../errors.js';
-import { afterVisitWork } from '../reports/followVisit.js';
+import { advanceReport } from '../reports/followVisit.js';
 import { applyAction } from './applyAction.js';
 import { holdCauseFor, withFormerManager } from './findVisit.js';
 import { holdActions } from './heldWork.js';
@@ -42,7 +42,7 @@ async function mergeActions(deps, trx, seq, setup, visit, actions, context) {
     merged = withInternal(merged, { heldCheckIns: { ...merged.internal.heldCheckIns, [userId]: undefined } });
   }
   merged = await followOverlaps(deps, trx, seq, { before: visit, after: merged }, context);
-  return merged === visit ? visit : afterVisitWork(deps, trx, seq, merged);
+  return merged === visit ? visit : advanceReport(deps, trx, merged);
 }
 
 /** Takes the field work in a request. Gives the saved `visit`, and whether its sender gets only a `receipt`. */

@@ -5,7 +5,7 @@ import { faPen } from '@fortawesome/free-solid-svg-icons/faPen';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { photoChangeSchema } from '@proof/domain/schemas/photo';
+import { photoChanges } from '@proof/domain/schemas/photo';
 import FormDialog from '../../../components/form/FormDialog';
 import TextField from '../../../components/form/TextField';
 import DarkButton from '../../../components/photos/DarkButton';
@@ -13,7 +13,7 @@ import { usePhotoChanges } from '../../../hooks/capture/usePhotoChanges';
 import { useConfirm } from '../../../hooks/useConfirm';
 import { useToast } from '../../../hooks/useToast';
 
-const hidingSchema = photoChangeSchema.shape({ reason: photoChangeSchema.fields.reason.required() });
+const hidingSchema = photoChanges.shape({ reason: photoChanges.fields.reason.required() });
 
 export default function PhotoActions({ visit, photo, working, onDiscarded }) {
   const { t } = useTranslation();
@@ -52,7 +52,7 @@ export default function PhotoActions({ visit, photo, working, onDiscarded }) {
           {...closing}
           title={t('photos.viewer.captionTitle')}
           initialValues={{ caption: photo.caption ?? '' }}
-          schema={photoChangeSchema}
+          schema={photoChanges}
           submitLabel={t('common.save')}
           onSubmit={(body) => caption(body.caption)}
         >

@@ -2,21 +2,13 @@ import { hash } from 'node:crypto';
 import { OFFICE_ROLES } from '@proof/domain/roles';
 import { oneOf } from '../db/conditions.js';
 import { fromJson } from '../db/json.js';
+import { loadCompany } from '../db/loadCompany.js';
 
 const valuesOf = async (select, column) =>
   (await select.select(column).distinct().orderBy(column).execute()).map((row) => row[column]);
 
-export async function loadCompany(db, id) {
-  const { seq: _seq, ...row } = await db
-    .selectFrom('companies')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-  return { ...row, crewSeeAllSites: row.crewSeeAllSites === 1 };
-}
-
 /** Everything about a user that decides what they may see. */
-export async function loadStanding(db, userId) {
+export async function loadAccess(db, userId) {
   const user = await db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirstOrThrow();
   const { role, clientId } = user;
   const company = await loadCompany(db, user.companyId);
