@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from './useConfirm';
-import { useOutbox } from './useOutbox';
 import { useSession } from './useSession';
 import { useToast } from './useToast';
 import { useWorkspace } from './useWorkspace';
@@ -10,18 +9,19 @@ export function useLeaving() {
   const { t } = useTranslation();
   const session = useSession();
   const workspace = useWorkspace();
-  const { unsentCount: count } = useOutbox();
   const confirm = useConfirm();
   const { showError } = useToast();
 
-  const mayLeave = async (confirmLabel) =>
-    count === 0 ||
-    confirm({
+  async function mayLeave(confirmLabel) {
+    const count = workspace.outbox.summary().unsentCount;
+    if (count === 0) return true;
+    return confirm({
       danger: true,
       title: t('auth.unsent.title', { count }),
       message: t('auth.unsent.message', { company: session.company.name }),
       confirmLabel,
     });
+  }
 
   return {
     mayLeave,

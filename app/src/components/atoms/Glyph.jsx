@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { palette } from '../../core/theme';
 
 /** A decorative FontAwesome icon. The control around it carries the accessible name. */
-export default function Glyph({ icon, size = 18, color = palette.slate }) {
+function Glyph({ icon, size = 18, color = palette.slate }) {
   const [width, height, , , outline] = icon.icon;
   // Some outlines reach a little past their box, so the drawing is given a margin that the layout ignores.
   const [margin, inset] = [height / 8, size / 8];
@@ -19,3 +20,5 @@ export default function Glyph({ icon, size = 18, color = palette.slate }) {
     </View>
   );
 }
+
+export default memo(Glyph);

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 import { palette, radius, size, space, tones } from '../../core/theme';
 import Glyph from '../atoms/Glyph';
 
 /** An icon over a word, for the black screens. With `on`, it is a switch. */
-export default function DarkButton({ icon, label, onPress, on, disabled }) {
+function DarkButton({ icon, label, onPress, on, disabled }) {
   const color = on ? tones.warning.mark : palette.white;
   return (
     <Pressable
@@ -22,6 +23,8 @@ export default function DarkButton({ icon, label, onPress, on, disabled }) {
     </Pressable>
   );
 }
+
+export default memo(DarkButton);
 
 const styles = StyleSheet.create({
   button: {

@@ -1,4 +1,5 @@
 import { faLocationCrosshairs } from '@fortawesome/free-solid-svg-icons/faLocationCrosshairs';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDistance } from '@proof/domain/geo/distance';
 import { isPrecise } from '@proof/domain/visit/verdict';
@@ -13,9 +14,11 @@ function describe({ status, fix, latest }) {
   return latest ? ['lost', tones.warning] : ['none', tones.danger];
 }
 
-export default function GpsState({ location }) {
+function GpsState(location) {
   const { t } = useTranslation();
   const [state, tone] = describe(location);
   const label = t(`photos.gps.${state}`, { accuracy: formatDistance(location.fix?.accuracyM ?? 0) });
   return <Tag icon={faLocationCrosshairs} tone={tone} label={label} />;
 }
+
+export default memo(GpsState);

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { PHOTO_PHASES } from '@proof/domain/limits';
 import { palette, radius, size, space } from '../../core/theme';
 
-export default function PhaseSwitch({ phase, onChange }) {
+function PhaseSwitch({ phase, onChange }) {
   const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t('photos.camera.phase')} style={styles.track}>
@@ -28,6 +29,8 @@ export default function PhaseSwitch({ phase, onChange }) {
     </View>
   );
 }
+
+export default memo(PhaseSwitch);
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radius.pill, backgroundColor: palette.ink },

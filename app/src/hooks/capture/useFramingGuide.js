@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { pairPhotos, photosOfPhase } from '@proof/domain/photo/arrangePhotos';
 import { usePicture } from './usePicture';
 
@@ -13,6 +13,8 @@ export function useFramingGuide(visit, phase) {
 
   const matchedIds = pairPhotos(visit.photos).map((pair) => pair.before.id);
   const firstUnmatched = choices.find((photo) => !matchedIds.includes(photo.id)) ?? choices[0];
+  const toggledId = before ? null : firstUnmatched?.id;
+  const toggle = useCallback(() => choose(toggledId), [toggledId]);
 
   return {
     choices,
@@ -20,6 +22,6 @@ export function useFramingGuide(visit, phase) {
     before,
     guide: before && source && { source, landscape: before.width > before.height, opacity: GUIDE_OPACITY },
     choose,
-    toggle: () => choose(before ? null : firstUnmatched.id),
+    toggle,
   };
 }

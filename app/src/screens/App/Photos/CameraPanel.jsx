@@ -2,7 +2,7 @@ import { faBolt } from '@fortawesome/free-solid-svg-icons/faBolt';
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
 import { faClone } from '@fortawesome/free-solid-svg-icons/faClone';
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -24,13 +24,14 @@ import { useViewfinder } from '../../../hooks/capture/useViewfinder';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 import CameraNotice from './CameraNotice';
 import GuidePicker from './GuidePicker';
-import LastShot from './LastShot';
+import LastShot, { lastShotOf } from './LastShot';
 
+/** It is drawn again at each step of every photo's stamping and sending, so its parts are given steady props. */
 export default function CameraPanel({ visit, firstPhase, item, onDone }) {
   const { t } = useTranslation();
   const { user } = useWorkspace();
   const [phase, setPhase] = useState(firstPhase);
-  const [torch, setTorch] = useState(false);
+  const [torch, toggleTorch] = useReducer((on) => !on, false);
 
   const permission = useCameraPermission({ ask: true });
   const allowed = permission.status === 'granted';
@@ -43,6 +44,7 @@ export default function CameraPanel({ visit, firstPhase, item, onDone }) {
 
   const shot = { phase, itemId: item?.itemId, pairedWith: framing.before?.id };
   const refusal = isWorkingOn(visit, user) ? photoRefusal(visit, shot) : 'not_checked_in';
+  const last = lastShotOf(visit, user.id);
 
   return (
     <>
@@ -51,7 +53,7 @@ export default function CameraPanel({ visit, firstPhase, item, onDone }) {
           <Text variant="titleMedium" aria-live="polite" maxFontSizeMultiplier={1.4} style={styles.count}>
             {t('photos.position', { number: visit.photos.length, total: MOST_PHOTOS })}
           </Text>
-          <GpsState location={location} />
+          <GpsState status={location.status} fix={location.fix} latest={location.latest} />
         </View>
         {framing.choices.length > 0 && (
           <DarkButton
@@ -61,7 +63,7 @@ export default function CameraPanel({ visit, firstPhase, item, onDone }) {
             onPress={framing.toggle}
           />
         )}
-        <DarkButton icon={faBolt} label={t('photos.camera.torch')} on={torch} onPress={() => setTorch(!torch)} />
+        <DarkButton icon={faBolt} label={t('photos.camera.torch')} on={torch} onPress={toggleTorch} />
       </View>
 
       <CameraStage
@@ -84,9 +86,7 @@ export default function CameraPanel({ visit, firstPhase, item, onDone }) {
         )}
         <PhaseSwitch phase={phase} onChange={setPhase} />
         <View style={styles.row}>
-          <View style={styles.side}>
-            <LastShot visit={visit} userId={user.id} disabled={busy} />
-          </View>
+          <View style={styles.side}>{last && <LastShot photo={last} disabled={busy} />}</View>
           <ShutterButton
             disabled={busy || Boolean(refusal) || viewfinder.status !== 'ready'}
             onPress={() => shoot(shot)}

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { PHOTO_PHASES } from '@proof/domain/limits';
 import BlackScreen from '../../../components/photos/BlackScreen';
 import { useFieldVisit } from '../../../hooks/field/useFieldVisit';
@@ -6,7 +7,10 @@ import CameraPanel from './CameraPanel';
 export default function CameraScreen({ navigation, route }) {
   const { visitId, phase, itemId } = route.params;
   const query = useFieldVisit(visitId);
-  const close = () => navigation.popTo('VisitRun', { id: visitId }, { merge: true });
+  const close = useCallback(
+    () => navigation.popTo('VisitRun', { id: visitId }, { merge: true }),
+    [navigation, visitId],
+  );
 
   return (
     <BlackScreen query={query} onClose={close}>

@@ -4,23 +4,24 @@ import { Pressable, StyleSheet } from 'react-native';
 import { palette, radius } from '../../../core/theme';
 import Thumbnail from './Thumbnail';
 
-export default function LastShot({ visit, userId, disabled }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
+export function lastShotOf(visit, userId) {
   // A draft has only its full-size original to show, which is worth decoding only if its stamp has to wait.
   const own = visit.photos.filter((photo) => photo.takenBy === userId && (!photo.draft || photo.awaitsFix));
-  if (own.length === 0) return null;
-  const last = own.reduce((latest, photo) => (photo.takenAt >= latest.takenAt ? photo : latest));
+  return own.reduce((latest, photo) => (photo.takenAt >= latest.takenAt ? photo : latest), own[0]);
+}
 
+export default function LastShot({ photo, disabled }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <Pressable
       role="button"
       aria-label={t('photos.camera.lastShot')}
       disabled={disabled}
-      onPress={() => navigation.navigate('PhotoViewer', { visitId: visit.id, photoId: last.id })}
+      onPress={() => navigation.navigate('PhotoViewer', { visitId: photo.visitId, photoId: photo.id })}
       style={({ pressed }) => [styles.frame, pressed && styles.pressed]}
     >
-      <Thumbnail photo={last} />
+      <Thumbnail photo={photo} />
     </Pressable>
   );
 }
