@@ -41,8 +41,10 @@ export async function openQueue({ keyValue, files, siblings, name, makeRoom, onC
     }
   }
 
-  const read = async (id) =>
-    resolve(id, ...(await Promise.all([files.readText(fileOf(id)), keyValue.get(prefix + id).catch(() => null)])));
+  async function read(id) {
+    const inFile = await files.readText(fileOf(id));
+    return decode(inFile) ?? resolve(id, inFile, await keyValue.get(prefix + id).catch(() => null));
+  }
 
   // The file is written first and removed last, so it has the last word wherever a kill falls.
   async function write(item) {
