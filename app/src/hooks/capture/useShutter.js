@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { settleFixes, shotFacts } from '../../services/capture/shotFacts';
+import { makeWayFor } from '../../services/capture/shutterFirst';
 import { useWorkspace } from '../useWorkspace';
 
 const SHOT_ERRORS = ['capture_failed', 'photo_limit', 'photo_room_kept', 'visit_closed', 'not_checked_in'];
@@ -29,6 +30,7 @@ export function useShutter({ visit, location, takePicture }) {
   async function shoot(shot) {
     if (pending.current) return;
     pending.current = takeAndSave(shot);
+    makeWayFor(pending.current);
     setBusy(true);
     setProblem(await pending.current);
     pending.current = null;

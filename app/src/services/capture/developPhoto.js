@@ -1,6 +1,7 @@
 import { stampLayout } from '@proof/domain/stamp/stampLayout';
 import { paintPhoto } from '../device/painter/paintPhoto';
 import { sha256OfBytes } from '../device/sha256';
+import { gapBetweenShots } from './shutterFirst';
 
 const STAMP_TRIES = 2;
 const RESIZE_TRIES = 2;
@@ -31,8 +32,10 @@ export async function developPhoto(draft, { files, fieldWork, easel }) {
 
   let result = { path: payload.path, thumbnailPath: payload.path };
   if (tries < STAMP_TRIES + RESIZE_TRIES) {
+    await gapBetweenShots();
     await fieldWork.amendDraft(id, { tries: tries + 1 });
     result = await paintAndKeep(draft, { files, easel, stamped });
   }
+  await gapBetweenShots();
   await fieldWork.finishPhoto(id, { ...result, stamped, sha256: await sha256OfBytes(await files.bytes(result.path)) });
 }
