@@ -172,6 +172,15 @@ test('each person has 60 photos, and a discarded one frees its place', async () 
   await firm.crew.patch(`/photos/${taken[0].body.id}`, { hidden: true });
   await visit.shoot();
   assert.equal((await storedFiles(firm.crew)).length, 62);
+
+  // A phone cannot know that a manager showed a discarded photo again, or that its own discard was held.
+  const [listed, neverSent] = unsentPhotos('after', 'before');
+  await visit.checkOut([listed, neverSent]);
+  await visit.shoot(listed);
+  const other = await visitUnderway(server, firm);
+  await Promise.all(Array.from({ length: 60 }, () => other.shoot()));
+  await firm.owner.put(other.path, { crewIds: [] });
+  assert.equal((await other.shoot()).held, true);
 });
 
 test('after check-out a photo counts if it was listed or taken earlier', async () => {

@@ -21,13 +21,14 @@ export async function sameShotRow(db, { visitId, takenBy, sha256, phase, takenAt
     .find(({ record }) => record.phase === phase && record.takenAt === takenAt && record.itemId === itemId);
 }
 
-export async function requireRoomFor(db, { visitId, takenBy }) {
+/** `isExcused` is for a photo whose phone may have freed a place that the server still counts. */
+export async function requireRoomFor(db, { visitId, takenBy }, { isExcused }) {
   const { all, hidden } = await db
     .selectFrom('photos')
     .select(({ fn }) => [fn.countAll().as('all'), fn.sum('hidden').as('hidden')])
     .where((eb) => eb.and({ visitId, takenBy }))
     .executeTakeFirst();
-  if (all - hidden >= MOST_PHOTOS || all >= MOST_WITH_HIDDEN) throw refusal('photo_limit');
+  if ((!isExcused && all - hidden >= MOST_PHOTOS) || all >= MOST_WITH_HIDDEN) throw refusal('photo_limit');
 }
 
 export const isUsedElsewhere = async (db, companyId, { visitId, sha256 }) =>

@@ -63,9 +63,9 @@ async function record(deps, trx, seq, { actor, facts, hasOwnId, deviceTime }) {
   if (known) return { answer: answerRepeat(known, facts, { visit, holdCause }) };
 
   // A photo that a check-out listed counts whatever its time, since the phone's clock may have changed.
-  const counts = acceptsWorkAt(visit, actor.userId, facts.takenAt) || awaitedPhotoIds(visit).includes(facts.id);
-  if (!counts && !holdCause) throw refusal('visit_closed');
-  await requireRoomFor(trx, facts);
+  const isExcused = Boolean(holdCause) || awaitedPhotoIds(visit).includes(facts.id);
+  if (!isExcused && !acceptsWorkAt(visit, actor.userId, facts.takenAt)) throw refusal('visit_closed');
+  await requireRoomFor(trx, facts, { isExcused });
 
   const photo = { ...facts, distanceM: hasPosition(facts) ? Math.round(distanceM(facts, visit.site)) : null };
   await insertPhoto(trx, actor.companyId, photo, { held: Boolean(holdCause) });
