@@ -73,6 +73,16 @@ test('the PDF and the email give the facts in local time, and nothing private', 
   assert.doesNotMatch(text + mail.text + mail.html, /SECRET/);
 });
 
+test('when the clocks go back during a visit, the email gives each time its own offset', async (t) => {
+  t.after(() => server.clock.set('2030-03-04T15:00:00Z'));
+  server.clock.set('2029-11-04T06:45:00Z');
+  const { visit } = await setUp({ company: { timeZone: 'America/Chicago' } });
+  server.clock.advance(25 * MINUTE);
+  await visit.finish();
+  await visit.settled();
+  assertHolds(mailsOf(visit)[0].text, ['01:45 (UTC-05:00)', '01:10 (UTC-06:00)', '25 min']);
+});
+
 test('a client can answer the owner, check the file, and subtract the printed times', async () => {
   server.clock.set('2030-03-04T15:00:50Z');
   const { owner, visit } = await setUp();

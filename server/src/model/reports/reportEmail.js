@@ -9,9 +9,11 @@ import { senderOf } from '../../external/mail/compose.js';
 
 function factsOf(report, words) {
   const { site, crew, checkIn, checkOut, checklist, offset } = report.evidence;
-  const stopText = (stop) =>
+  // There are two when the clocks changed during the visit.
+  const offsets = offset.split(' / ');
+  const stopText = (stop, zone) =>
     [
-      `${whenText(report, stop)} (${offset})`,
+      `${whenText(report, stop)} (${zone})`,
       stop.verified ? words.verified : words.unverified,
       stop.distance ? words.fromSite(stop.distance) : words.noPosition,
     ].join(' · ');
@@ -19,8 +21,8 @@ function factsOf(report, words) {
   return [
     [words.email.address, site.address],
     [words.crew, crew.join(', ')],
-    [words.checkIn, stopText(checkIn)],
-    [words.checkOut, stopText(checkOut)],
+    [words.checkIn, stopText(checkIn, offsets[0])],
+    [words.checkOut, stopText(checkOut, offsets.at(-1))],
     [words.duration, report.timeOnSite],
     [words.checklist, checklist.length > 0 && doneCount],
     [words.photos, String(report.photoIds.length)],
