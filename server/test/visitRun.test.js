@@ -88,6 +88,13 @@ test('acceptance 9: "New site here" makes a site and an ad-hoc visit in progress
   assert.deepEqual([adopted.clientId, adopted.site.address, adopted.reportStatus], [client.id, '1 Park Gate', 'sent']);
 });
 
+test('a manager cancels an ad-hoc visit even if the request repeats that it is ad hoc', async () => {
+  const { owner, ana } = await openFirm();
+  const site = await ana.post('/sites', { id: randomUUID(), name: 'Kiosk', ...northOfPlaza(40) });
+  const visit = await put(ana, { id: randomUUID() }, { adHoc: true, siteId: site.id, checkIn: fix(0) });
+  assert.equal((await put(owner, visit, { adHoc: true, state: 'cancelled' })).state, 'cancelled');
+});
+
 test('acceptance 10: a visit at 08:00 with no check-in is missed at 12:01', async () => {
   const { owner, ana, plan, goTo } = await openFirm();
   const visit = await plan();
