@@ -1,4 +1,5 @@
-import { monthBefore, monthName } from '../../src/helpers/periods';
+import { formatDate } from '@proof/domain/time/localTime';
+import { monthBefore } from '../../src/helpers/periods';
 import { gone, openApp, press, pullToRefresh, see } from '../support/app';
 import { createFirm } from '../support/company';
 import { serverForTests } from '../support/server';
@@ -45,7 +46,7 @@ test('a client reaches a visit of three months ago from its site and month', asy
   await openApp(server, contact);
   await press('North Plaza');
   await press('Dates');
-  await press(monthName(month.from, 'en'));
+  await press(formatDate(month.from, 'en', 'month'));
   await gone('In progress');
   await press('Completed');
   await see('1 h 35 min');
