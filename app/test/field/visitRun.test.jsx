@@ -88,6 +88,20 @@ test('acceptance 9: "New site here" makes a site and an ad-hoc visit in progress
   await stored({ adHoc: true, state: 'in_progress', flags: ['self_located'], site: { name: 'Harbour Kiosk' } });
 });
 
+test('Quick Check-In offers the site underfoot, then its scheduled visit, before a duplicate', async () => {
+  const { firm, stored } = await startShift();
+  await press('Quick Check-In');
+  await press('New site here');
+  await see('You are at a site that already exists');
+  await press('North Plaza');
+  await see('Already scheduled here today');
+  await press('Scheduled');
+  await gone('Already scheduled here today');
+  await press('Check in');
+  await stored({ adHoc: false, state: 'in_progress' });
+  expect((await firm.owner.get('/visits')).items).toHaveLength(1);
+});
+
 test('a denied location blocks the check-in and offers Settings', async () => {
   await startShift();
   fakeLocation.permit('denied');
