@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple } from 'react-native-paper';
 import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
-import { palette, radius, space, tones } from '../../core/theme';
+import { space } from '../../core/theme';
+import { fieldBox } from '../../styles/fieldBox';
 import FieldNote from './FieldNote';
 import Glyph from './Glyph';
 
@@ -15,7 +16,6 @@ export default function PickerField({
   hint,
   onPress,
 }) {
-  const ink = { color: invalid ? tones.danger.strong : palette.slate };
   return (
     <View>
       <TouchableRipple
@@ -23,14 +23,16 @@ export default function PickerField({
         role="button"
         accessibilityLabel={text ? `${label}: ${text}` : label}
         onPress={onPress}
-        style={[styles.box, invalid && styles.invalid]}
+        style={[fieldBox.box, invalid && fieldBox.invalid]}
       >
         <View style={styles.row}>
           <View style={styles.texts}>
-            <Text variant={text ? 'bodySmall' : 'bodyLarge'} style={ink}>
+            <Text variant="bodySmall" style={[fieldBox.label, invalid && fieldBox.invalidLabel]}>
               {label}
             </Text>
-            {Boolean(text) && <Text variant="bodyLarge">{text}</Text>}
+            <Text variant="bodyLarge" style={[fieldBox.value, styles.value]}>
+              {text}
+            </Text>
           </View>
           <Glyph icon={icon} size={14} />
         </View>
@@ -41,15 +43,7 @@ export default function PickerField({
 }
 
 const styles = StyleSheet.create({
-  box: {
-    minHeight: 56,
-    justifyContent: 'center',
-    borderWidth: 1,
-    borderColor: palette.outline,
-    borderRadius: radius.control,
-    backgroundColor: palette.white,
-  },
-  invalid: { borderWidth: 2, borderColor: tones.danger.strong },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg, paddingVertical: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.lg },
   texts: { flex: 1 },
+  value: { minHeight: 32, paddingTop: 2 },
 });
