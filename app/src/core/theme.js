@@ -50,8 +50,8 @@ export const theme = {
   },
 };
 
-/** The portal's theme: the company's colour in place of the navy. */
+/** The portal's theme: the company's colour in place of the navy, darkened if white on it would be hard to read. */
 export function brandedTheme(brandColor) {
   const primary = inkOn(brandColor, palette.page);
-  return { ...theme, colors: { ...theme.colors, primary } };
+  return { ...theme, colors: { ...theme.colors, primary, brand: brandColor } };
 }

@@ -38,7 +38,7 @@ export default function TopBar({ options, navigation, topLevel, hasMenu }) {
           {topLevel && hasMenu && !wide && button(faBars, t('common.openMenu'), openMenu)}
           {portalHome && logoUri && (
             <View style={styles.logo}>
-              <BrandMark uri={logoUri} size={40} />
+              <BrandMark uri={logoUri} size={40} maxWidth={wide ? 160 : 100} />
             </View>
           )}
           <Text
@@ -55,6 +55,7 @@ export default function TopBar({ options, navigation, topLevel, hasMenu }) {
           {portalHome && button(faCircleUser, t('setup.account.title'), () => navigation.navigate('Account'))}
         </View>
       </View>
+      {colors.brand && <View style={[styles.brandLine, { backgroundColor: colors.brand }]} />}
       {hasMenu && focused && <ConnectionStrip />}
     </View>
   );
@@ -62,6 +63,7 @@ export default function TopBar({ options, navigation, topLevel, hasMenu }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', minHeight: size.topBar, paddingHorizontal: space.xs },
+  brandLine: { height: space.xs },
   logo: { marginLeft: space.md },
   title: {
     flex: 1,
