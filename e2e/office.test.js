@@ -63,6 +63,7 @@ test('acceptance 10: a visit due at 08:00 with no check-in shows as missed at 12
   stage.server.clock.set(`${inDays(0)}T12:01:00Z`);
   await page.reload();
   await see(page, 'Missed');
+  await see(page, 'Missed: nobody had checked in');
   await press(page, 'Reopen');
   await press(page, 'Reopen visit');
   await see(page, 'Reopened');

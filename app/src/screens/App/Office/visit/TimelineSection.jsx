@@ -13,6 +13,7 @@ import SectionEntry from './SectionEntry';
 
 const LOOKS = {
   missed: { icon: faClock, tone: tones.danger },
+  overdue: { icon: faClock, tone: tones.danger },
   due: { icon: faCalendarDay, tone: tones.neutral },
   checkIn: { icon: faRightToBracket, tone: tones.success },
   checkOut: { icon: faRightFromBracket, tone: tones.success },

@@ -32,7 +32,9 @@ export default function VisitDetailScreen({ route }) {
             {visit.state === 'completed' && <ReportSection visit={visit} manages={manages} />}
             {(visit.checkIn || visit.photos.length > 0) && <PhotosSection visit={visit} />}
             <ChecklistSection visit={visit} />
-            {(visit.checkIn || visit.cancelledAt || visit.missedStarts) && <TimelineSection visit={visit} />}
+            {(visit.checkIn || visit.cancelledAt || visit.missedStarts || visit.state === 'missed') && (
+              <TimelineSection visit={visit} />
+            )}
             <LocationSection visit={visit} manages={manages} />
           </Page>
         </LiveArea>
