@@ -20,6 +20,10 @@ test('a link survives sign-in and a reload, and Back leads home', async (t) => {
   await see(page, 'Mop the lobby');
   await press(page, 'Back');
   await heading(page, 'Dashboard');
+
+  await page.goto(`/app/sites/edit/${firm.site.id}`);
+  await press(page, 'Back');
+  await heading(page, 'Sites');
 });
 
 test('on a desktop the drawer stays open, and the browser’s Back and Forward retrace the screens', async (t) => {
