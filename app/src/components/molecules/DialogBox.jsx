@@ -22,8 +22,10 @@ export default function DialogBox({ title, onDismiss, children, notice, actions 
   );
 }
 
+const MARGIN = space.lg + space.xs;
+
 const styles = StyleSheet.create({
-  content: { gap: space.lg, padding: space.xl, paddingBottom: space.sm },
-  foot: { gap: space.md, padding: space.lg },
+  content: { gap: space.lg, padding: MARGIN, paddingBottom: space.sm },
+  foot: { gap: space.md, padding: MARGIN, paddingTop: space.lg },
   actions: { justifyContent: 'flex-end' },
 });

@@ -26,6 +26,6 @@ export default function LabelledRow({ label, value, children }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: space.md },
-  label: { width: '36%', maxWidth: 180 },
+  label: { flexBasis: '36%', maxWidth: 180 },
   value: { gap: space.xs },
 });

@@ -9,12 +9,14 @@ export default function Notice({ tone = tones.primary, icon, title, message, chi
     <View role={tone === tones.danger ? 'alert' : undefined} style={[styles.box, { backgroundColor: tone.tint }]}>
       {icon && <Glyph icon={icon} size={20} color={tone.strong} />}
       <View style={styles.texts}>
-        {Boolean(title) && (
-          <Text variant="titleSmall" style={[layout.bold, { color: tone.strong }]}>
-            {title}
-          </Text>
-        )}
-        {Boolean(message) && <Text variant="bodyMedium">{message}</Text>}
+        <View style={styles.words}>
+          {Boolean(title) && (
+            <Text variant="titleSmall" style={[layout.bold, { color: tone.strong }]}>
+              {title}
+            </Text>
+          )}
+          {Boolean(message) && <Text variant="bodyMedium">{message}</Text>}
+        </View>
         {children}
       </View>
     </View>
@@ -23,5 +25,6 @@ export default function Notice({ tone = tones.primary, icon, title, message, chi
 
 const styles = StyleSheet.create({
   box: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, padding: space.md, borderRadius: radius.card },
-  texts: { flex: 1, gap: space.xs },
+  texts: { flex: 1, gap: space.sm },
+  words: { gap: space.xs },
 });

@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   content: { minHeight: size.target, padding: space.md },
   texts: { flex: 1, gap: 2 },
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: space.sm },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 140, fontWeight: '700' },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 140, minWidth: 0, fontWeight: '700' },
   corner: { alignSelf: 'flex-end', fontWeight: '700' },
   actions: { paddingHorizontal: space.md, paddingBottom: space.md },
 });

@@ -1,16 +1,14 @@
 import { faFlag } from '@fortawesome/free-solid-svg-icons/faFlag';
-import { faSquare } from '@fortawesome/free-solid-svg-icons/faSquare';
-import { faSquareCheck } from '@fortawesome/free-solid-svg-icons/faSquareCheck';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '@proof/domain/time/localTime';
-import { palette, stateTones, tones } from '../../core/theme';
+import { stateTones, tones } from '../../core/theme';
 import { crewOf } from '../../helpers/crewOf';
 import { namesOf } from '../../helpers/namesOf';
 import { hoursText } from '../../helpers/visitTimes';
 import Cluster from '../atoms/Cluster';
-import Glyph from '../atoms/Glyph';
 import StateBadge from '../atoms/StateBadge';
 import Tag from '../atoms/Tag';
+import TickBox from '../atoms/TickBox';
 import RowCard from '../molecules/RowCard';
 
 export default function VisitCard({ visit, showDate = false, selected, ...card }) {
@@ -27,11 +25,7 @@ export default function VisitCard({ visit, showDate = false, selected, ...card }
       tone={stateTones[state]}
       tinted
       selected={selected}
-      leading={
-        selected !== undefined && (
-          <Glyph icon={selected ? faSquareCheck : faSquare} size={24} color={selected ? palette.navy : palette.white} />
-        )
-      }
+      leading={selected !== undefined && <TickBox checked={selected} />}
       {...card}
     >
       {flags.length > 0 && (

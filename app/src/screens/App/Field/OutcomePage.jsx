@@ -35,7 +35,7 @@ export default function OutcomePage({ visit, standing, attendance, now }) {
   const outcome = standing === 'closed' ? stateAt(visit, now) : standing;
   const { checkIn, checkOut } = attendance ?? {};
   const timeOnSite = timeOnSiteText({ checkIn, checkOut });
-  const fixText = (fix) => `${localTime(fix.at, visit.site.offsets)} · ${presenceText(fix, visit.site)}`;
+  const fixText = (fix) => `${localTime(fix.at, visit.site.offsets)}\n${presenceText(fix, visit.site)}`;
 
   return (
     <Page footer={<ActionButton label={t('field.outcome.back')} onPress={() => navigation.popTo('Today')} />}>

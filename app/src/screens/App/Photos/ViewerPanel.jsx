@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
   factsBeside: { width: 360 },
   factsBelow: { maxHeight: '55%' },
   caption: { paddingHorizontal: space.lg, paddingTop: space.sm, color: palette.white, textAlign: 'center' },
-  actions: { justifyContent: 'center', gap: space.lg, paddingVertical: space.sm },
+  actions: { flexWrap: 'wrap', justifyContent: 'center', columnGap: space.md, paddingVertical: space.sm },
 });

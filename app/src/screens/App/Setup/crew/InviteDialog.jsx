@@ -6,6 +6,7 @@ import { isLimited } from '../../../../data/roles';
 import { usePeopleChanges } from '../../../../hooks/setup/usePeopleChanges';
 import { useSession } from '../../../../hooks/useSession';
 import MailNotice from '../shared/MailNotice';
+import ContactFields from './ContactFields';
 import GrantFields from './GrantFields';
 import { grantBody, grantValues } from './grantValues';
 
@@ -21,7 +22,7 @@ export default function InviteDialog({ grant, onClose }) {
   };
   return (
     <FormDialog
-      title={t('setup.crew.add')}
+      title={t(grant.clientId ? 'setup.clients.inviteContact' : 'setup.crew.add')}
       submitLabel={t('setup.invites.send')}
       initialValues={{ email: '', ...grantValues({ ...own, ...grant }) }}
       schema={newInvite}
@@ -31,7 +32,7 @@ export default function InviteDialog({ grant, onClose }) {
       onDismiss={onClose}
     >
       <EmailField name="email" label={t('common.email')} />
-      <GrantFields />
+      {grant.clientId ? <ContactFields mustLimit={isLimited(user)} /> : <GrantFields />}
       <MailNotice />
     </FormDialog>
   );
