@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR } from '@proof/domain/time/localTime';
+import { freshEmail } from '../../server/test/support/people.js';
 import { createFirm } from './firm.js';
 
 const LONG_NAME = 'Saint Bartholomew’s Memorial Hospital, Outpatients and Radiology Wing';
@@ -20,13 +21,14 @@ export async function createBusyFirm(server) {
   const plan = (hours, fields) => firm.plan({ teamIds: [team.id], at: inHours(hours), ...fields });
 
   await firm.complete(crew, await plan(-72), { at: inHours(-72), minutes: 50, photos: 9, uploaded: 4 });
-  await plan(-48);
+  const missed = await plan(-48);
   const done = await firm.complete(crew, await plan(-3, { site: hospital }), {
     ...{ at: inHours(-3), minutes: 95, photos: 4, note: 'The mop bucket is cracked' },
     ...{ metresAway: 600, reason: 'Parked at the back gate' },
   });
-  const running = await firm.checkIn(crew, await plan(0));
-  await firm.uploadPhoto(crew, running, { phase: 'before' });
+  const started = await firm.checkIn(crew, await plan(0));
+  await firm.uploadPhoto(crew, started, { phase: 'before' });
+  const running = await crew.get(`/visits/${started.id}`);
   const upcoming = await plan(1, { site: hospital });
   const held = await plan(0, { site: hospital });
   await owner.put(`/visits/${held.id}`, { state: 'cancelled' });
@@ -47,11 +49,13 @@ export async function createBusyFirm(server) {
 
   const manager = await firm.hire('Morgan Manager', { role: 'manager', managesTeamIds: [team.id] });
   const contact = await firm.hire('Carla Client', { role: 'client', clientId: client.id });
+  const [newcomer, invited] = [{ email: freshEmail('new') }, { email: freshEmail('invited') }];
+  await owner.post('/invites', { ...invited, role: 'crew' });
   return {
     ...firm,
-    people: { owner, manager, crew, client: contact },
+    people: { owner, manager, crew, client: contact, newcomer, invited },
     team,
     schedule,
-    visits: { done, running, upcoming, held },
+    visits: { done, running, upcoming, held, missed },
   };
 }

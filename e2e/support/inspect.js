@@ -10,7 +10,7 @@ export async function axeFaults(page) {
     .map(({ id, nodes }) => `axe ${id}: ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`);
 }
 
-/** Controls under 48 px either way, and text or controls that run off the side of the window. */
+/** Controls under 48 px either way, text that is cut short, and text or controls that run off the side of the window. */
 export const layoutFaults = (page) =>
   page.evaluate(() => {
     const CONTROLS =
@@ -32,12 +32,15 @@ export const layoutFaults = (page) =>
       .filter((element) => shown(element) && !scrollsSideways(element))
       .filter((element) => element.getBoundingClientRect().right > innerWidth + 1)
       .map((element) => `runs off the side: ${nameOf(element)}`);
+    const cut = [...document.querySelectorAll('[dir=auto]:not(input, textarea)')]
+      .filter((element) => shown(element) && element.scrollWidth > element.clientWidth + 1)
+      .map((element) => `cut short: ${nameOf(element)}`);
     const pageOverflows = document.documentElement.scrollWidth > innerWidth;
-    return [...small, ...overflowing, ...(pageOverflows ? ['the page scrolls sideways'] : [])];
+    return [...small, ...overflowing, ...cut, ...(pageOverflows ? ['the page scrolls sideways'] : [])];
   });
 
 /** Scales the text alone, as a phone's large-text setting does. It lasts until the page is loaded again. */
-export const enlargeText = (page, scale = 1.5) =>
+export const enlargeText = (page, scale = 1.7) =>
   page.evaluate((by) => {
     const texts = [...document.querySelectorAll('[dir=auto], input, textarea, label')];
     const sizes = texts.map((element) =>
