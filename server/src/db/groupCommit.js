@@ -2,6 +2,8 @@ import { setImmediate, setTimeout } from 'node:timers/promises';
 import { sqliteKysely } from './sqliteKysely.js';
 
 const LONGEST_LOCK_WAIT_MS = 15_000;
+const GATHER_MS = 10;
+const LONGEST_STALL_MS = 20;
 
 /** Retries while another process holds the lock. SQLite's own busy timeout would stall every request meanwhile. */
 export async function whenUnlocked(action) {
@@ -34,7 +36,16 @@ export function groupCommit(connection) {
     if (!connection.inTransaction)
       throw Object.assign(new Error('The transaction has ended'), { code: 'SQLITE_ABORT' });
   }
-  const trx = sqliteKysely(connection, { beforeQuery: requireTransaction });
+  let busySince = 0;
+  // Queries are synchronous, so a write of thousands of rows would otherwise keep every reader waiting.
+  async function beforeQuery() {
+    if (performance.now() - busySince > LONGEST_STALL_MS) {
+      await setImmediate();
+      busySince = performance.now();
+    }
+    requireTransaction();
+  }
+  const trx = sqliteKysely(connection, { beforeQuery });
   const waiting = [];
   let draining = null;
 
@@ -56,6 +67,7 @@ export function groupCommit(connection) {
   async function runGroup(group) {
     try {
       await whenUnlocked(() => begin.run());
+      busySince = performance.now();
       const answers = [];
       for (const write of group) answers.push(await runInSavepoint(write));
       commit.run();
@@ -69,7 +81,10 @@ export function groupCommit(connection) {
   async function drain() {
     while (waiting.length > 0) {
       await setImmediate();
-      await runGroup(waiting.splice(0));
+      const group = waiting.splice(0);
+      await runGroup(group);
+      // A commit stalls every request. So when writes come in crowds, the next ones are given a moment to gather.
+      if (group.length > 1) await setTimeout(GATHER_MS);
     }
     draining = null;
   }

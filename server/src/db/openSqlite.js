@@ -15,8 +15,10 @@ export async function openSqlite(dataDir) {
     // In WAL mode only FULL syncs at every commit.
     writer.pragma('synchronous = FULL');
     writer.pragma('foreign_keys = ON');
-    // Savepoints keep their undo pages in a temporary file otherwise.
-    writer.pragma('temp_store = MEMORY');
+    // Not MEMORY: there, each statement walks all of its savepoint's undo pages, so a large write takes minutes.
+    writer.pragma('temp_store = FILE');
+    // In KB. The default of 16 MB fills with pages that were written once, and the system caches the file anyway.
+    writer.pragma('cache_size = -4000');
     return groupCommit(writer);
   });
   // A connection of its own, so that reads never see a group that has yet to commit.
