@@ -52,18 +52,23 @@ export const withinInstants = ({ from, to }, table) =>
     ].filter(Boolean),
   );
 
+/** Given a join, PostgreSQL may read every visit first. With subqueries both databases must start from the shelf. */
+function onShelf(db, shelf, condition) {
+  const version = eb.selectFrom('visits').select('visits.version').whereRef('visits.id', '=', 'visitShelves.id');
+  return db
+    .selectFrom('visitShelves')
+    .select(['visitShelves.id', 'visitShelves.sortAt', version.as('version')])
+    .where('shelf', '=', shelf)
+    .where(version.where(condition), 'is not', null);
+}
+
 function walk(db, shelf, dates, condition, { after, direction, limit }) {
   const table = shelf === WHOLE_COMPANY ? 'visits' : 'visitShelves';
   const order = [`${table}.sortAt`, `${table}.id`];
-  // A cross join keeps SQLite to the order given: the shelf first.
   const source =
-    shelf === WHOLE_COMPANY
-      ? db.selectFrom('visits')
-      : db.selectFrom(table).crossJoin('visits').where('shelf', '=', shelf).whereRef('visits.id', '=', order[1]);
+    shelf === WHOLE_COMPANY ? db.selectFrom('visits').select(ROW).where(condition) : onShelf(db, shelf, condition);
   return source
-    .select(ROW)
     .where(withinInstants(dates, table))
-    .where(condition)
     .$if(Boolean(after), (rest) =>
       rest.where(eb(eb.refTuple(...order), direction === 'asc' ? '>' : '<', eb.tuple(...after))),
     )
