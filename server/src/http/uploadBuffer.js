@@ -11,7 +11,8 @@ const SLOT_BYTES = 2 * 1024 * 1024;
 // Reused, since a fresh buffer for each upload keeps the garbage collector busier than the upload itself. Shared, so
 // that a worker thread can read one without a copy. The system commits only the pages that get written.
 const freeSlots = Array.from({ length: SLOTS }, () => Buffer.from(new SharedArrayBuffer(SLOT_BYTES)));
-const readBackInTurn = pLimit(3);
+// Ordinary photos go to disk when the server is busiest, so they must not queue as narrowly as huge files do.
+const [readBackOrdinary, readBackHuge] = [pLimit(16), pLimit(3)];
 
 /**
  * Holds one upload while it arrives: in memory if it fits a free slot, and on disk otherwise. So any number of slow
@@ -40,12 +41,16 @@ export function uploadBuffer(config) {
       if (!slot) await moveToDisk();
       for await (const chunk of stream) {
         if (slot && length + chunk.length > SLOT_BYTES) await moveToDisk();
-        if (slot) length = copyInto(slot, length, chunk);
+        if (slot) copyInto(slot, length, chunk);
         else await spill.handle.writeFile(chunk);
+        length += chunk.length;
       }
     },
-    withBytes: (receive) =>
-      slot ? receive(slot.subarray(0, length)) : readBackInTurn(async () => receive(await readFile(spill.path))),
+    withBytes(receive) {
+      if (slot) return receive(slot.subarray(0, length));
+      const inTurn = length > SLOT_BYTES ? readBackHuge : readBackOrdinary;
+      return inTurn(async () => receive(await readFile(spill.path)));
+    },
     async discard() {
       giveSlotBack();
       if (!spill) return;

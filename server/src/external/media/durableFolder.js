@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs';
+import { mkdir, open, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { promisify } from 'node:util';
 import { LRUCache } from 'lru-cache';
+
+// The one in fs/promises writes 512 KB at a time, and each piece is a trip to the thread pool.
+const writeWhole = promisify(writeFile);
 
 async function syncDirectory(path) {
   // Windows cannot open a directory, and commits a rename by itself.
@@ -49,7 +54,7 @@ export function durableFolder(root, scratch) {
     async write(name, bytes) {
       const [draft, path] = [join(scratch, randomUUID()), join(root, name)];
       try {
-        await orAfterMaking(scratch, () => writeFile(draft, bytes, { flush: true }));
+        await orAfterMaking(scratch, () => writeWhole(draft, bytes, { flush: true }));
         await orAfterMaking(dirname(path), () => rename(draft, path));
       } catch (error) {
         await rm(draft, { force: true });
