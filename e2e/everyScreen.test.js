@@ -2,8 +2,8 @@
 import assert from 'node:assert/strict';
 import { createRequire } from 'node:module';
 import { describe, test } from 'node:test';
+import { northOf } from '../domain/test/support/northOf.js';
 import { createBusyFirm } from './support/busyFirm.js';
-import { northOf } from './support/fieldSteps.js';
 import { axeFaults, enlargeText, layoutFaults } from './support/inspect.js';
 import { screensOf } from './support/screensOf.js';
 import { stageForTests } from './support/stage.js';

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { northOf } from '../domain/test/support/northOf.js';
 import { eventually } from '../server/test/support/eventually.js';
 import { readPdf } from '../server/test/support/readPdf.js';
 import { checkIn, shootBeforeAndAfter } from './support/crewSteps.js';
-import { northOf } from './support/fieldSteps.js';
 import { createFirm } from './support/firm.js';
 import { stageForTests } from './support/stage.js';
 import { choose, control, fill, gone, moveTo, press, screenshot, see } from './support/steps.js';

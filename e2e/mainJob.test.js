@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
+import { northOf } from '../domain/test/support/northOf.js';
 import { readPdf } from '../server/test/support/readPdf.js';
 import { shootBeforeAndAfter } from './support/crewSteps.js';
-import { northOf } from './support/fieldSteps.js';
 import { stageForTests } from './support/stage.js';
 import { choose, fill, goTo, gone, press, screenshot, see } from './support/steps.js';
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { northOf } from './support/fieldSteps.js';
+import { northOf } from '../domain/test/support/northOf.js';
 import { createFirm } from './support/firm.js';
 import { stageForTests } from './support/stage.js';
 import { control, fill, goTo, gone, press, see, signIn } from './support/steps.js';

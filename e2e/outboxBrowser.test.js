@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '@proof/domain/time/localTime';
+import { northOf } from '../domain/test/support/northOf.js';
 import { eventually } from '../server/test/support/eventually.js';
 import { checkIn, shootBeforeAndAfter } from './support/crewSteps.js';
-import { northOf } from './support/fieldSteps.js';
 import { createFirm } from './support/firm.js';
 import { stageForTests } from './support/stage.js';
 import { fill, gone, press, screenshot, see } from './support/steps.js';

@@ -1,5 +1,5 @@
+import { northOf } from '../../domain/test/support/northOf.js';
 import { eventually } from '../../server/test/support/eventually.js';
-import { northOf } from './fieldSteps.js';
 import { createFirm } from './firm.js';
 import { press, see } from './steps.js';
 

@@ -1,12 +1,8 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
+import { northOf } from '../../domain/test/support/northOf.js';
 import { uploadPhoto as sendPhoto } from '../../server/test/support/jpeg.js';
 import { drawScene } from './scene.js';
-
-const METRES_PER_DEGREE = 111_195;
-
-/** A position this far north of a site. */
-export const northOf = ({ lat, lng }, metres) => ({ lat: lat + metres / METRES_PER_DEGREE, lng, accuracyM: 15 });
 
 // The server flags bytes that it has seen on another visit, so no two pictures are alike.
 const newPicture = () =>

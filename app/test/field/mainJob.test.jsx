@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { northOf } from '../../../domain/test/support/northOf.js';
 // Compiling the colour picker takes longer than a test waits for a screen, so it is done beforehand.
 import 'reanimated-color-picker';
 import { fakeLibrary } from '../fakes/expo-image-picker';
@@ -7,7 +8,7 @@ import { fakeLocation } from '../fakes/expo-location';
 import { fakePrint } from '../fakes/expo-print';
 import { choose, fill, goTo, gone, openApp, pick, press, see, signIn, until } from '../support/app';
 import { serverForTests } from '../support/server';
-import { checkIn, northOf, shoot, tickAndCheckOut } from './crewSteps';
+import { checkIn, shoot, tickAndCheckOut } from '../support/crewSteps.js';
 
 const server = serverForTests({ smtp: true });
 const SITE = { lat: 41.8781, lng: -87.6298 };

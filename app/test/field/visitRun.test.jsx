@@ -1,11 +1,12 @@
 import { Linking } from 'react-native';
+import { northOf } from '../../../domain/test/support/northOf.js';
 import { fakeLocation } from '../fakes/expo-location';
 import { fakePrint } from '../fakes/expo-print';
 import { control, fill, gone, openApp, press, see, until } from '../support/app';
 import { createFirm } from '../support/company';
 import { network } from '../support/network';
 import { serverForTests } from '../support/server';
-import { checkIn, northOf, shoot, tickAndCheckOut } from './crewSteps';
+import { checkIn, shoot, tickAndCheckOut } from '../support/crewSteps.js';
 
 const server = serverForTests();
 

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import { Platform, Share } from 'react-native';
 import { addDaysToDate } from '@proof/domain/time/localTime';
+import { northOf } from '../../../domain/test/support/northOf.js';
 import { File, fakeDisk } from '../fakes/expo-file-system';
 import { fakeLocation } from '../fakes/expo-location';
-import { northOf } from '../field/crewSteps';
 import { choose, goTo, gone, openApp, press, see, until } from '../support/app';
 import { createFirm } from '../support/company';
 import { serverForTests } from '../support/server';

@@ -1,6 +1,7 @@
 import { MINUTE, millis } from '../../src/time/localTime.js';
 import { mergeWork } from '../../src/visit/mergeWork.js';
 import { blankVisit, siteFields, templateFields } from '../../src/visit/newVisit.js';
+import { northOf } from './northOf.js';
 
 export const START = '2030-03-04T08:00:00.000Z';
 export const at = (minutes) => new Date(millis(START) + minutes * MINUTE).toISOString();
@@ -22,13 +23,9 @@ export const PHOTOS = [
   { id: 'last', phase: 'after' },
 ];
 
-const METRES_PER_DEGREE = (6_371_000 * Math.PI) / 180;
-
 export const fix = (minutes, metresAway = 40, rest = {}) => ({
   at: at(minutes),
-  lat: SITE.lat + metresAway / METRES_PER_DEGREE,
-  lng: SITE.lng,
-  accuracyM: 15,
+  ...northOf(SITE, metresAway),
   ...rest,
 });
 

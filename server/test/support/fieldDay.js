@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before } from 'node:test';
 import { MINUTE, millis } from '@proof/domain/time/localTime';
+import { northOf } from '../../../domain/test/support/northOf.js';
 import { uploadPhoto } from './jpeg.js';
 import { addMember, signUpOwner } from './people.js';
 import { PLAZA, addSite, addTemplate } from './records.js';
@@ -11,12 +12,11 @@ import { startTestServer } from './testServer.js';
 export const MORNING = '2030-03-04T08:00:00.000Z';
 export const at = (minutes) => new Date(millis(MORNING) + minutes * MINUTE).toISOString();
 
-const METRES_PER_DEGREE = (6_371_000 * Math.PI) / 180;
-export const northOfPlaza = (metres) => ({ lat: PLAZA.lat + metres / METRES_PER_DEGREE, lng: PLAZA.lng });
+export const northOfPlaza = (metres) => northOf(PLAZA, metres);
 export const fix = (minutes, metres = 40, rest = {}) => ({
   at: at(minutes),
   ...northOfPlaza(metres),
-  accuracyM: 15,
+
   ...rest,
 });
 

@@ -10,7 +10,7 @@ import TextField from '../../../../components/form/TextField';
 import ChipGroup from '../../../../components/molecules/ChipGroup';
 import Page from '../../../../components/molecules/Page';
 import SectionCard from '../../../../components/molecules/SectionCard';
-import { useRename } from '../../../../hooks/setup/useAccountChanges';
+import { useRename } from '../../../../hooks/setup/useRename';
 import { useLanguage } from '../../../../hooks/useLanguage';
 import { useLeaving } from '../../../../hooks/useLeaving';
 import { useSession } from '../../../../hooks/useSession';

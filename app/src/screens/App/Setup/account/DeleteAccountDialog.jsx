@@ -3,7 +3,7 @@ import { Text } from 'react-native-paper';
 import { email as emailAddress, record } from '@proof/domain/schemas/fields';
 import EmailField from '../../../../components/form/EmailField';
 import FormDialog from '../../../../components/form/FormDialog';
-import { useDeleteAccount } from '../../../../hooks/setup/useAccountChanges';
+import { useDeleteAccount } from '../../../../hooks/setup/useDeleteAccount';
 import { useSession } from '../../../../hooks/useSession';
 import DeletionWarnings from './DeletionWarnings';
 

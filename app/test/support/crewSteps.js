@@ -1,7 +1,4 @@
-import { press, see } from '../support/app';
-
-/** A good fix this far north of a site. */
-export const northOf = ({ lat, lng }, metres) => ({ lat: lat + metres / 111_195, lng, accuracyM: 15 });
+import { press, see } from './app';
 
 export async function checkIn(siteName = 'North Plaza') {
   await press(siteName);
