@@ -27,15 +27,19 @@ test('a route is scheduled stop by stop, and one member of its team gets a stand
   await choose(page, 'Site', 'Depot');
   await press(page, /^Then add another/);
   await press(page, 'Save');
+  await see(page, 'Ana, Ben');
 
+  await choose(page, 'Crew', 'Cy');
+  await see(page, 'No visits on these dates');
+  await choose(page, 'Crew', 'Ana');
   await press(page, /^Select visits of/);
   await press(page, /^Whole day/);
   await see(page, '2 visits selected');
   await press(page, 'Stand-in');
-  await choose(page, 'Who is away', 'Ana');
+  await choose(page, 'Who is away', 'Ben');
   await choose(page, 'Who stands in', 'Cy');
   await press(page, 'Save');
-  await see(page, 'Ben, Cy');
+  await see(page, 'Ana, Cy');
   const { items } = await firm.owner.get('/visits');
   assert.deepEqual(items.map(({ site, scheduledAt, crew }) => [site.name, scheduledAt, crew.length]).sort(), [
     ['Depot', `${inDays(2)}T01:00:00.000Z`, 2],
@@ -58,6 +62,9 @@ test('Needs attention reopens an unfinished visit, and gives a new site its clie
   await press(page, 'Choose a client');
   await choose(page, 'Client', 'Plaza Group');
   await fill(page, 'Address', '9 Corner Street');
+  await press(page, /^Time zone/);
+  await fill(page, 'Search', 'eastern united states new');
+  await page.getByRole('dialog').getByText('America/New York').click();
   await press(page, 'Save');
   await see(page, 'Nothing needs attention');
 });

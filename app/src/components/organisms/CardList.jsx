@@ -4,6 +4,7 @@ import { FlashList } from '@shopify/flash-list';
 import { space } from '../../core/theme';
 import WhileInView from '../../services/device/views/WhileInView';
 import { layout } from '../../styles/layout';
+import ListCell from '../atoms/ListCell';
 import ErrorState from '../molecules/ErrorState';
 import LoadingState from '../molecules/LoadingState';
 import PinnedFooter from '../molecules/PinnedFooter';
@@ -30,6 +31,7 @@ export default function CardList(props) {
           keyExtractor={keyOf}
           getItemType={(item) => item.kind}
           renderItem={({ item }) => <View style={[layout.column, styles.row]}>{renderItem(item)}</View>}
+          CellRendererComponent={ListCell}
           ListEmptyComponent={query.loading ? <LoadingState /> : <View style={layout.column}>{blank}</View>}
           onRefresh={query.refresh}
           refreshing={Boolean(query.refreshing)}
