@@ -1,6 +1,11 @@
 import { formatDate } from '@proof/domain/time/localTime';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { screen } from '@testing-library/react-native';
+import { Image, StyleSheet } from 'react-native';
 import { monthBefore } from '../../src/helpers/periods';
-import { gone, openApp, press, pullToRefresh, see } from '../support/app';
+import { fakeLibrary } from '../fakes/expo-image-picker';
+import { goTo, gone, openApp, press, pullToRefresh, see, signIn, until } from '../support/app';
 import { createFirm } from '../support/company';
 import { serverForTests } from '../support/server';
 
@@ -50,4 +55,23 @@ test('a client reaches a visit of three months ago from its site and month', asy
   await gone('In progress');
   await press('Completed');
   await see('1 h 35 min');
+});
+
+test('the portal shows a wide logo at its own shape', async () => {
+  const { firm, contact } = await firmWithContact();
+  jest.spyOn(Image, 'getSize').mockImplementation((uri, tell) => tell(400, 200));
+  fakeLibrary.offer('logo.png', readFileSync(path.join(__dirname, '../../assets/logo.png')));
+  await openApp(server, firm.owner);
+  await goTo('Company');
+  await press('Choose logo');
+  await see('Change logo');
+  await goTo('Sign out');
+
+  await signIn(server, contact.email);
+  await see('North Plaza');
+  await until(() => {
+    const { source, style } = screen.UNSAFE_getByType(Image).props;
+    expect(source.uri).toContain(`${server.url}/logos/`);
+    expect(StyleSheet.flatten(style)).toMatchObject({ width: 80, height: 40 });
+  });
 });
