@@ -28,5 +28,8 @@ export async function advanceReport({ clock }, trx, visit) {
 
 /** Call once the write has been committed, so that the report leaves at once and not at the job's next round. */
 export function wakeReports(deps, visit) {
-  if (visit.reportStatus === 'pending') deps.wake('reports');
+  if (visit.reportStatus !== 'pending') return;
+  // The renderer takes a while to start, which it can do while the last photos arrive.
+  if (visit.reportFrom === 'server') deps.renderer.prepare();
+  deps.wake('reports');
 }
