@@ -105,3 +105,14 @@ test('data from a newer version is refused', async (t) => {
   await db.write((trx) => trx.insertInto('migrations').values({ name: '999-future' }).execute());
   await assert.rejects(openDatabase(config), /newer version.*999-future/);
 });
+
+test('a long write lets other work run, which sees none of it before the commit', async (t) => {
+  const { db } = await withNotes(t);
+  let seen;
+  await db.write(async (trx) => {
+    setImmediate(async () => (seen = await noteIds(db.read)));
+    for (let id = 0; !seen && id < 100_000; id += 1) await note(trx, String(id));
+  });
+  assert.deepEqual(seen, []);
+  assert.notDeepEqual(await noteIds(db.read), []);
+});

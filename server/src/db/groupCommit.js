@@ -2,7 +2,6 @@ import { setImmediate, setTimeout } from 'node:timers/promises';
 import { sqliteKysely } from './sqliteKysely.js';
 
 const LONGEST_LOCK_WAIT_MS = 15_000;
-const GATHER_MS = 10;
 const LONGEST_STALL_MS = 20;
 
 /** Retries while another process holds the lock. SQLite's own busy timeout would stall every request meanwhile. */
@@ -81,10 +80,7 @@ export function groupCommit(connection) {
   async function drain() {
     while (waiting.length > 0) {
       await setImmediate();
-      const group = waiting.splice(0);
-      await runGroup(group);
-      // A commit stalls every request. So when writes come in crowds, the next ones are given a moment to gather.
-      if (group.length > 1) await setTimeout(GATHER_MS);
+      await runGroup(waiting.splice(0));
     }
     draining = null;
   }
