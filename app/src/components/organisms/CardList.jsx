@@ -14,7 +14,11 @@ const NOT_ANCHORED = { disabled: true };
 
 export default function CardList(props) {
   const { query, items = query.items ?? query.data ?? [], renderItem, keyOf = idOf, extraData } = props;
-  const { header, empty, footer } = props;
+  // A header with a search box stays in view. One of many filters would leave a small phone no room for rows.
+  const { header, headerScrolls, empty, footer } = props;
+  const top = header ? (
+    <View style={[layout.column, styles.header, headerScrolls && styles.inList]}>{header}</View>
+  ) : null;
   const inset = useSafeAreaInsets().bottom;
 
   // A failed refresh leaves the cached rows in place, even when a search hides them all.
@@ -23,7 +27,7 @@ export default function CardList(props) {
 
   return (
     <View style={layout.page}>
-      {header ? <View style={[layout.column, styles.header]}>{header}</View> : null}
+      {!headerScrolls && top}
       <WhileInView>
         <FlashList
           data={items}
@@ -32,6 +36,7 @@ export default function CardList(props) {
           getItemType={(item) => item.kind}
           renderItem={({ item }) => <View style={[layout.column, styles.row]}>{renderItem(item)}</View>}
           CellRendererComponent={ListCell}
+          ListHeaderComponent={headerScrolls ? top : null}
           ListEmptyComponent={query.loading ? <LoadingState /> : <View style={layout.column}>{blank}</View>}
           onRefresh={query.refresh}
           refreshing={Boolean(query.refreshing)}
@@ -50,5 +55,6 @@ export default function CardList(props) {
 
 const styles = StyleSheet.create({
   header: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.xs },
+  inList: { paddingTop: space.sm, paddingBottom: space.md },
   row: { paddingHorizontal: space.lg, paddingVertical: 6 },
 });

@@ -26,6 +26,7 @@ export default function VisitHistory({ filters, header, onClear }) {
         items={query.items.filter((visit) => !upToNow || visit.date <= today || visit.checkIn)}
         renderItem={(visit) => <VisitCard visit={visit} showDate onPress={() => open(visit)} />}
         header={header}
+        headerScrolls
         empty={
           <EmptyState
             icon={faClockRotateLeft}

@@ -75,6 +75,7 @@ export default function CalendarList({ date, days, scope, onChange, viewChips, a
         renderItem={(row) => (row.kind === 'day' ? renderDay(row) : renderVisit(row))}
         extraData={selection.ids}
         header={picking ? null : header}
+        headerScrolls
         empty={
           <EmptyState
             icon={faCalendarDays}
