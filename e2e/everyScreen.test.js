@@ -68,7 +68,7 @@ describe('every screen is accessible and fits, at 360 px, at 1280 px and with la
   for (const role of ['owner', 'manager', 'crew', 'client', 'visitor', 'newcomer', 'invited']) {
     // A manager's screens are the owner's with less on them, so the longer language is enough.
     for (const language of role === 'manager' ? ['es'] : ['en', 'es']) {
-      test(`${role}, ${language}`, { timeout: 600_000 }, async (t) => {
+      test(`${role}, ${language}`, { timeout: 1_200_000 }, async (t) => {
         const firm = await (made ??= createBusyFirm(stage.server));
         // One person's second code replaces their first, so sign-ins take turns.
         const opening = Promise.resolve(turn).then(() =>

@@ -72,6 +72,7 @@ test('an unfinished visit, a failed report and a site with no client are mended 
   const depot = await firm.addSite({ name: 'Depot', clientId: silent.id });
   const unsent = await firm.complete(ana, await firm.plan({ crew: ana, site: depot }));
   assert.equal(await reportStatusOf(firm, unsent), 'failed');
+  await page.reload();
   await press(page, 'Edit report emails');
   await fill(page, 'Report email 1', 'office@example.com');
   await press(page, 'Save');
@@ -85,6 +86,7 @@ test('an unfinished visit, a failed report and a site with no client are mended 
   const quick = await ana.put(`/visits/${randomUUID()}`, { adHoc: true, siteId: kiosk.id, checkIn });
   await firm.checkOut(ana, quick);
   assert.equal(await reportStatusOf(firm, quick), 'failed');
+  await page.reload();
   await press(page, 'Choose a client');
   await choose(page, 'Client', 'Plaza Group');
   await fill(page, 'Address', '1 Harbour Way');
