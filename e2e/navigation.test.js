@@ -104,6 +104,19 @@ test('a contact of two companies signs in once, and each portal wears its own co
   await see(page, 'North Plaza');
 });
 
+test('a question leaves with its screen on the browser’s Back, and counts as refused', async (t) => {
+  const { owner, site } = await createFirm(stage.server);
+  const page = await stage.open(t, { as: owner, width: 1280 });
+  await goTo(page, 'Sites');
+  await press(page, site.name);
+  await press(page, 'Delete site');
+  await page.getByRole('dialog').waitFor();
+  await page.goBack();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await heading(page, 'Sites');
+  assert.equal((await owner.get(`/sites/${site.id}`)).name, site.name);
+});
+
 test('text typed in a dialog is not lost to the browser’s Back, which asks once though a form lies under it', async (t) => {
   const { owner } = await createFirm(stage.server);
   const page = await stage.open(t, { as: owner, width: 1280 });

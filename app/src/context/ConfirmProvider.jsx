@@ -5,15 +5,20 @@ export const ConfirmContext = createContext(null);
 
 export default function ConfirmProvider({ children }) {
   const [asked, setAsked] = useState(null);
-  const confirm = useCallback((question) => new Promise((resolve) => setAsked({ question, resolve })), []);
-  const answer = (confirmed) => {
-    setAsked(null);
-    asked.resolve(confirmed);
-  };
+
+  /** Shows a question until its `answer` is settled, by the person or by `settle`. */
+  const ask = useCallback((question) => {
+    let settle;
+    const answer = new Promise((resolve) => (settle = resolve));
+    setAsked({ question, settle });
+    answer.then(() => setAsked((shown) => (shown?.settle === settle ? null : shown)));
+    return { answer, settle };
+  }, []);
+
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmContext value={ask}>
       {children}
-      {asked && <ConfirmDialog {...asked.question} onAnswer={answer} />}
+      {asked && <ConfirmDialog {...asked.question} onAnswer={asked.settle} />}
     </ConfirmContext>
   );
 }
