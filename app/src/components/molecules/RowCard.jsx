@@ -66,8 +66,15 @@ const styles = StyleSheet.create({
   strip: { width: 6 },
   content: { minHeight: size.target, padding: space.md },
   texts: { flex: 1, gap: 2 },
-  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: space.sm },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 140, minWidth: 0, fontWeight: '700' },
+  // The badge moves above a title that needs the whole width.
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+  },
+  title: { flexGrow: 1, flexShrink: 1, minWidth: 0, fontWeight: '700' },
   corner: { alignSelf: 'flex-end', fontWeight: '700' },
   actions: { paddingHorizontal: space.md, paddingBottom: space.md },
 });
