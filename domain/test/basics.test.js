@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { contrast, inkOn, textOn } from '../src/colour.js';
 import { distanceM, formatDistance, hasPosition } from '../src/geo/distance.js';
+import { typingSlip } from '../src/geo/typingSlip.js';
 import { fold, searchWords } from '../src/text/fold.js';
 
 test('distance is the haversine on a radius of 6,371 km', () => {
@@ -14,6 +15,24 @@ test('distance is the haversine on a radius of 6,371 km', () => {
 
 test('zero is a position, and null is not', () => {
   assert.deepEqual([{ lat: 0, lng: 0 }, { lat: null, lng: 0 }, null].map(hasPosition), [true, false, false]);
+});
+
+test('a lost sign and swapped coordinates are seen, and no real place in its own zone is taken for one', () => {
+  const slip = ([lat, lng, hours]) => typingSlip({ lat, lng }, hours * 60);
+  const places = {
+    kashgar: [39.47, 75.99, 8],
+    nomeInSummer: [64.5, -165.41, -8],
+    kiritimati: [1.87, -157.43, 14],
+    vigoInSummer: [42.24, -8.72, 2],
+    tromso: [69.65, 18.96, 2],
+    nuukInSummer: [64.18, -51.72, -1],
+    chicagoKeptInUtc: [41.88, -87.63, 0],
+  };
+  for (const [name, place] of Object.entries(places)) assert.equal(slip(place), null, name);
+  const signs = { chicago: [41.88, 87.63, -6], saoPaulo: [-23.55, 46.63, -3], sydney: [-33.87, -151.21, 10] };
+  for (const [name, place] of Object.entries(signs)) assert.equal(slip(place), 'wrong_sign', name);
+  const swaps = { chicago: [-87.63, 41.88, -6], bogota: [-74.07, 4.71, -5], delhi: [77.21, 28.61, 5.5] };
+  for (const [name, place] of Object.entries(swaps)) assert.equal(slip(place), 'swapped', name);
 });
 
 test('distances are shown in metres, then kilometres', () => {

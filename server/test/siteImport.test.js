@@ -140,6 +140,28 @@ test('errors carry the row that a spreadsheet shows, and the other rows go in', 
   assert.deepEqual(namesIn(await owner.get('/clients')), ['Acme', 'Twins']);
 });
 
+test('a position with a lost minus sign or swapped columns is reported, and a far site needs only its zone', async () => {
+  await owner.patch('/company', { timeZone: 'America/Chicago' });
+  const sheet = lines(
+    'name,address,client,lat,lon,tz',
+    'Right,1 Road,Acme,41.88,-87.63,',
+    'No minus,2 Road,Acme,41.88,87.63,',
+    'Swapped,3 Road,Acme,-87.63,41.88,',
+    'Kolkata,4 Road,Acme,22.57,88.36,Asia/Kolkata',
+    'Extra minus,5 Road,Acme,22.57,-88.36,Asia/Kolkata',
+    'London,6 Road,Acme,51.5,-0.12,',
+  );
+  const errors = [
+    [3, 'longitude', 'wrong_sign'],
+    [4, 'longitude', 'swapped'],
+    [6, 'longitude', 'wrong_sign'],
+  ];
+  assert.deepEqual(await counts(sheet), [3, 0, 0, errors]);
+
+  const moves = lines('name,client,lat,lon', 'Right,Acme,41.88,87.63', 'Kolkata,Acme,22.58,88.37');
+  assert.deepEqual(await counts(moves), [0, 1, 0, [[2, 'longitude', 'wrong_sign']]]);
+});
+
 test('a failing geocoder is not asked for every row', async (t) => {
   const locate = t.mock.fn(() => Promise.reject(new Error('Away')));
   const cutOff = await startTestServer({ geocoder: { locate } });

@@ -20,6 +20,7 @@ test('acceptance 1: a new company has no sample data, and Sites offers to add th
   // Another company's records must not show either.
   await createFirm(server);
   await openApp(server, { email: 'first.owner@example.com' });
+  await see(/as a client, ask it to invite first\.owner@example\.com/);
   await fill('Your name', 'Olivia Owner');
   await fill('Company name', 'Fresh & Clean');
   await press('Create company');
@@ -78,6 +79,17 @@ test('a site takes the phone’s position and a new client, and survives a save 
   const [site] = await itemsOf(owner, '/sites?q=Depot');
   expect(site).toMatchObject({ lat: 19.4326, lng: -99.1332, radiusM: 150, clientName: 'Freight Co' });
   expect((await owner.get(`/clients/${site.clientId}`)).reportEmails).toEqual(['ana@example.com', 'luis@example.com']);
+});
+
+test('a longitude typed without its minus sign is pointed out', async () => {
+  const { owner } = await createFirm(server, { timeZone: 'America/Chicago' });
+  await openApp(server, owner);
+  await goTo('Sites');
+  await press('North Plaza');
+  await fill('Longitude', '87.63');
+  await see(/Check its minus sign/);
+  await fill('Longitude', '-87.63');
+  await gone(/Check its minus sign/);
 });
 
 test('a checklist’s tasks are added, reordered and removed, and keep their ids', async () => {

@@ -52,6 +52,8 @@ const WORDS = {
   too_many_cells: 'This row has more cells than the header. Put quotation marks around any cell with a separator in it',
   repeats_row: 'Row {row} already has a site of this name for this client',
   ambiguous_site: 'This client has several sites of this name, and none at this address',
+  wrong_sign: "This is far outside the site's time zone. Check its minus sign, or give the site its own time zone",
+  swapped: "This is far outside the site's time zone. Check that latitude and longitude are not swapped",
   no_position: 'Add its latitude and longitude, since this server does not look up addresses',
   no_such_address: 'No place matches it. Correct it, or add its latitude and longitude',
   not_looked_up: 'It could not be looked up just now. Import the file again, or add its latitude and longitude',

@@ -2,7 +2,8 @@
 import { tzOffset } from '@date-fns/tz';
 import { DAY, MINUTE, millis } from './localTime.js';
 
-const offsetIn = (timeZone, time) => Math.round(tzOffset(timeZone, new Date(time)));
+/** A zone's minutes ahead of UTC at a time. */
+export const offsetIn = (timeZone, time) => Math.round(tzOffset(timeZone, new Date(time)));
 
 function findChange(timeZone, before, after) {
   const earlierOffset = offsetIn(timeZone, before);

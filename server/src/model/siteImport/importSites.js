@@ -24,9 +24,9 @@ const unknownNames = (names, ids) => [
   ).values(),
 ];
 
-async function planBatch(db, actor, rows, places) {
+async function planBatch(db, actor, rows, context) {
   const known = await loadKnown(db, actor, rows);
-  const plans = rows.map((row) => ({ row, ...planRow(known, row, places) }));
+  const plans = rows.map((row) => ({ row, ...planRow(known, row, context) }));
   const accepted = plans.filter(({ outcome }) => outcome);
   return {
     known,
@@ -83,17 +83,18 @@ async function storeBatch(deps, trx, seq, actor, { known, plans, newClients, new
 }
 
 async function importBatch(deps, actor, rows, finder, dryRun) {
-  let preview = await planBatch(deps.db.read, actor, rows, finder.places);
+  const context = { places: finder.places, now: deps.clock.now() };
+  let preview = await planBatch(deps.db.read, actor, rows, context);
   const addresses = preview.plans.flatMap(({ toLocate }) => toLocate ?? []);
   if (addresses.length > 0) {
     await finder.find(addresses);
-    preview = await planBatch(deps.db.read, actor, rows, finder.places);
+    preview = await planBatch(deps.db.read, actor, rows, context);
   }
   if (dryRun || !preview.plans.some(({ outcome }) => outcome && outcome !== 'unchanged')) return nextTurn(preview);
 
   // Planned again under the company's lock, since someone else may be importing the same file.
   return writeSetup(deps, actor.companyId, async (trx, seq) => {
-    const batch = await planBatch(trx, actor, rows, finder.places);
+    const batch = await planBatch(trx, actor, rows, context);
     await storeBatch(deps, trx, seq, actor, batch);
     return batch;
   });

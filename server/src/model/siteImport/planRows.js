@@ -1,4 +1,6 @@
+import { typingSlip } from '@proof/domain/geo/typingSlip';
 import { fold } from '@proof/domain/text/fold';
+import { offsetIn } from '@proof/domain/time/zones';
 import { visibleClients, visibleSites, visibleTeams } from '../../access/setup.js';
 import { inBatches } from '../../db/batches.js';
 import { sortNameOf } from '../setupRecords.js';
@@ -51,7 +53,8 @@ export async function loadKnown(db, actor, rows) {
     TEAMS_OF_SITE,
     stored.map(({ id }) => id),
   );
-  return { clientIds: idsByName(clients), teamIds: idsByName(teams), sites, teamsOfSites };
+  const { timeZone } = actor.company;
+  return { clientIds: idsByName(clients), teamIds: idsByName(teams), sites, teamsOfSites, timeZone };
 }
 
 /** The teams that a row gives its site, or undefined if it leaves them as they are. */
@@ -63,16 +66,24 @@ function changedTeams(known, cell, stored) {
   return wanted.size === current.length && current.every((id) => wanted.has(id)) ? undefined : names;
 }
 
+/** Why a row's new position looks mistyped, if it does. */
+function slipIn(row, stored, known, now) {
+  if (row.lat === undefined || (row.lat === stored?.lat && row.lng === stored?.lng)) return null;
+  return typingSlip(row, offsetIn(row.timeZone ?? stored?.timeZone ?? known.timeZone, now));
+}
+
 /**
  * What one row comes to: `{error}`, or `{outcome, row, stored, changes, teamNames}`. A blank cell changes nothing.
  * A row with no position takes it from `places`, and is `{toLocate}` until its address is there.
  */
-export function planRow(known, row, places) {
+export function planRow(known, row, { places, now }) {
   const sameAddress = (site) => row.address !== undefined && fold(site.address) === fold(row.address);
   const namesakes = known.sites.get(siteKey(row.client, row.name)) ?? [];
   const stored = namesakes.length > 1 ? namesakes.find(sameAddress) : namesakes[0];
   if (namesakes.length > 1 && !stored) return { error: rowError(row.row, { code: 'ambiguous_site' }) };
   if (!stored && !row.address) return { error: rowError(row.row, { code: 'required' }, 'address') };
+  const slip = slipIn(row, stored, known, now);
+  if (slip) return { error: rowError(row.row, { code: slip }, 'lng') };
 
   let wanted = row;
   if (row.lat === undefined && row.address && !(stored && sameAddress(stored))) {
