@@ -53,9 +53,12 @@ test('each thing that needs attention is fixed from the list', async () => {
   await press('Dismiss work');
   await gone('Held work');
   await press('Cancel visit');
+  await press('No, keep');
+  await gone('Cancel this visit?');
+  await press('Cancel visit');
   await press('Yes, cancel');
   await gone('Still open');
-  await press('Reassign');
+  await press('Assign');
   await choose('People', ['Ben Cole']);
   await press('Save');
   await see('Nothing needs attention');

@@ -18,12 +18,12 @@ export function useVisitChanges() {
     else showDone(done);
   }
 
-  const ask = (key, { danger, count } = {}) =>
+  const ask = (key, { count, ...dialog } = {}) =>
     confirm({
       title: t(`${key}.question`, { count }),
       message: t(`${key}.consequence`, { count }),
       confirmLabel: t(`${key}.confirm`),
-      danger,
+      ...dialog,
     });
 
   return {
@@ -31,8 +31,11 @@ export function useVisitChanges() {
     changeMany: (request) => save(() => change(request)),
     reopen: (id, crew) => save(() => visitsApi.reopen(id, crew), t('office.change.reopen.done')),
     cancel: async (ids) =>
-      (await ask('office.change.cancel', { danger: true, count: ids.length })) &&
-      attempt(() => change({ action: 'cancel', ids })),
+      (await ask('office.change.cancel', {
+        danger: true,
+        count: ids.length,
+        cancelLabel: t('office.change.cancel.keep'),
+      })) && attempt(() => change({ action: 'cancel', ids })),
     release: async (id) =>
       (await ask('office.held.release')) && attempt(() => visitsApi.release(id), t('office.held.release.done')),
     dismiss: async (id) =>

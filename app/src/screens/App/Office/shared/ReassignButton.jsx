@@ -9,9 +9,10 @@ export default function ReassignButton({ visit, ids = [visit.id], ...button }) {
   const { t } = useTranslation();
   const { changeMany } = useVisitChanges();
   const count = ids.length;
+  const label = t(`office.change.reassign.${visit?.crew.length === 0 ? 'first' : 'action'}`);
 
   return (
-    <DialogButton icon={faUserGroup} label={t('office.change.reassign.action')} {...button}>
+    <DialogButton icon={faUserGroup} label={label} {...button}>
       {(dialog) => (
         <CrewDialog
           visit={visit}
