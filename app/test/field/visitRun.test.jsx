@@ -1,10 +1,12 @@
 import { Linking } from 'react-native';
+import { DAY } from '@proof/domain/time/localTime';
 import { northOf } from '../../../domain/test/support/northOf.js';
 import { fakeLocation } from '../fakes/expo-location';
 import { fakePrint } from '../fakes/expo-print';
-import { control, fill, gone, openApp, press, see, until } from '../support/app';
+import { control, fill, gone, openApp, press, screenText, see, until } from '../support/app';
 import { createFirm } from '../support/company';
 import { network } from '../support/network';
+import { PhoneRequest } from '../support/PhoneRequest';
 import { serverForTests } from '../support/server';
 import { checkIn, shoot, tickAndCheckOut } from '../support/crewSteps.js';
 
@@ -110,4 +112,34 @@ test('a denied location blocks the check-in and offers Settings', async () => {
   await press('Check in');
   await press('Open Settings');
   expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('half of a first sync does not read as a day with no visits', async () => {
+  const firm = await createFirm(server);
+  const crew = await firm.hire('Casey Crew');
+  await firm.plan({ crew });
+  await firm.plan({ crew, site: await firm.addSite({ name: 'Depot' }), at: Date.now() + 3 * DAY });
+
+  // One visit a page, the later one first, and the second page held back.
+  let letThrough;
+  const gate = new Promise((resolve) => (letThrough = resolve));
+  const { exchange } = PhoneRequest.prototype;
+  const slowed = jest.spyOn(PhoneRequest.prototype, 'exchange').mockImplementation(async function (body) {
+    if (this.url.includes('crewId=')) {
+      this.url = this.url.replace(/limit=\d+/, 'limit=1');
+      if (!this.url.includes('since=0&')) await gate;
+    }
+    return exchange.call(this, body);
+  });
+  try {
+    await openApp(server, crew);
+    await until(() => expect(network.requests.filter(({ path }) => path.includes('crewId='))).toHaveLength(2));
+    await see('Quick Check-In');
+    expect(screenText()).not.toMatch(/No visits today|Depot/);
+    letThrough();
+    await see('North Plaza');
+    await see('Depot');
+  } finally {
+    slowed.mockRestore();
+  }
 });
