@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { refreshQueries } from '../services/workspace/queryClient';
 import { useWorkspace } from './useWorkspace';
 
 /** Resolves once the queries on screen are fresh. The offline copy catches up behind them. */
@@ -8,6 +9,6 @@ export function useRefreshAll() {
   const { sync } = useWorkspace();
   return useCallback(() => {
     sync();
-    return queryClient.invalidateQueries();
+    return refreshQueries(queryClient);
   }, [queryClient, sync]);
 }

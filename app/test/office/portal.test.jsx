@@ -7,6 +7,7 @@ import { monthBefore } from '../../src/helpers/periods';
 import { fakeLibrary } from '../fakes/expo-image-picker';
 import { goTo, gone, openApp, press, pullToRefresh, see, signIn, until } from '../support/app';
 import { createFirm } from '../support/company';
+import { network } from '../support/network';
 import { serverForTests } from '../support/server';
 
 const server = serverForTests();
@@ -74,4 +75,22 @@ test('the portal shows a wide logo at its own shape', async () => {
     expect(source.uri).toContain(`${server.url}/logos/`);
     expect(StyleSheet.flatten(style)).toMatchObject({ width: 80, height: 40 });
   });
+});
+
+test('a check-in that falls within the slow first load of the portal is shown', async () => {
+  const { firm, ana, contact } = await firmWithContact();
+  const visit = await firm.plan({ crew: ana });
+  let pollsAnswered = 0;
+  const slow = network.holdAnswers((address) => {
+    if (/since=.*limit=500/.test(address)) pollsAnswered += 1;
+    return address.includes('/visits?') && !address.includes('since=');
+  });
+
+  await openApp(server, contact);
+  await until(() => expect(Math.min(slow.count(), pollsAnswered)).toBeGreaterThan(0));
+  await firm.checkIn(ana, visit);
+  const before = pollsAnswered;
+  await until(() => expect(pollsAnswered).toBeGreaterThan(before));
+  slow.release();
+  await see('In progress');
 });

@@ -61,6 +61,7 @@ export class PhoneRequest extends EventTarget {
       this.write(bytes, 0);
     });
     const content = await buffer(answer);
+    await wire.beforeAnswer?.(this.url);
     this.status = answer.statusCode;
     this.responseHeaders = answer.headers;
     this.responseText = Buffer.from(content).toString();

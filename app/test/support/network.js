@@ -10,4 +10,17 @@ export const network = {
     else wire.up = true;
     setConnected(!on);
   },
+
+  /** Keeps back the answers to addresses that match, as a slow link does, until `release()`. */
+  holdAnswers(matches) {
+    const held = [];
+    wire.beforeAnswer = (url) => matches(url) && new Promise((resolve) => held.push(resolve));
+    return {
+      count: () => held.length,
+      release() {
+        wire.beforeAnswer = null;
+        held.forEach((resolve) => resolve());
+      },
+    };
+  },
 };

@@ -3,6 +3,7 @@ export const wire = {
   up: true,
   inFlight: new Set(),
   requests: [],
+  beforeAnswer: null,
 
   cut() {
     wire.up = false;
@@ -13,5 +14,6 @@ export const wire = {
     wire.cut();
     wire.up = true;
     wire.requests.length = 0;
+    wire.beforeAnswer = null;
   },
 };

@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { MINUTE } from '@proof/domain/time/localTime';
 import { watchVisits } from '../../services/live/watchVisits';
+import { refreshQueries } from '../../services/workspace/queryClient';
 import { useInFront } from '../useInFront';
 
 const POLL_MS = 10_000;
@@ -45,7 +46,7 @@ export function useLiveVisits(filters) {
       filters: JSON.parse(query),
       bookmark: bookmark.current,
       everyMs: idle ? IDLE_POLL_MS : POLL_MS,
-      onChange: () => queryClient.invalidateQueries({ queryKey: ['visits'] }),
+      onChange: () => refreshQueries(queryClient, { queryKey: ['visits'] }),
     });
   }, [inView, idle, query, queryClient]);
 

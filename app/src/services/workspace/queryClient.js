@@ -22,3 +22,17 @@ export function createQueryClient(screenCache) {
   const queries = { networkMode: 'always', retry: false, staleTime: FRESH_MS };
   return new QueryClient({ queryCache, defaultOptions: { queries } });
 }
+
+/** Reloads the queries that match. The library lets a first load stand for its own reload, though it began earlier. */
+export async function refreshQueries(queryClient, filters) {
+  const firstLoads = queryClient
+    .getQueryCache()
+    .findAll({ ...filters, fetchStatus: 'fetching', predicate: ({ state }) => state.data === undefined });
+  await Promise.all([
+    queryClient.invalidateQueries(filters),
+    ...firstLoads.map(async ({ promise, queryKey }) => {
+      await Promise.allSettled([promise]);
+      await queryClient.invalidateQueries({ queryKey, exact: true });
+    }),
+  ]);
+}

@@ -1,15 +1,16 @@
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { watchConnection } from '../device/connection';
+import { refreshQueries } from './queryClient';
 
 /** Ties an open workspace to the app's life and to the screens' queries. Returns the way to stop. */
 export function runWorkspace(workspace, { queryClient, onMe }) {
   const reactions = {
     me: ({ me }) => onMe(me),
-    sent: () => queryClient.invalidateQueries(),
+    sent: () => refreshQueries(queryClient),
     scope_narrowed() {
       queryClient.removeQueries({ type: 'inactive' });
-      queryClient.invalidateQueries();
+      refreshQueries(queryClient);
     },
   };
   const stopEvents = workspace.onEvent((event) => reactions[event.type](event));
