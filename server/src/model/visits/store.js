@@ -70,12 +70,12 @@ async function reshelve(trx, before, after) {
 }
 
 /** Keeps the facts as they were, from which `since` tells who used to see the visit. */
-async function keepPast(trx, seq, before) {
+async function keepPast(trx, seq, before, facts) {
   const { factsSeq } = before.internal;
   if (factsSeq === seq) return;
   await trx
     .insertInto('visitPasts')
-    .values({ ...factsOf(before), id: before.id, factsSeq, replacedIn: seq })
+    .values({ ...facts, id: before.id, factsSeq, replacedIn: seq })
     .execute();
 }
 
@@ -90,19 +90,20 @@ function rememberFormer(before, after) {
   });
 }
 
+const changedColumns = (before, after) => Object.entries(after).filter(([column, value]) => value !== before[column]);
+
 /** Stores a change to `before`, which must be the visit as this transaction last loaded or saved it. */
 export async function saveVisit(deps, trx, seq, before, after) {
   if (after === before) return before;
   let visit = rememberFormer(before, readyToStore(after, deps.clock.now(), before.version + 1));
-  let columns = { seq, version: visit.version };
-  if (!isSame(rowOf(before, seq), { ...rowOf(visit, seq), version: before.version })) {
-    if (!isSame(factsOf(before), factsOf(visit))) {
-      await keepPast(trx, seq, before);
-      await reshelve(trx, before, visit);
-      visit = withInternal(visit, { factsSeq: seq });
-    }
-    columns = { ...rowOf(visit, seq), id: undefined, companyId: undefined };
+  const facts = factsOf(before);
+  if (changedColumns(facts, factsOf(visit)).length > 0) {
+    await keepPast(trx, seq, before, facts);
+    await reshelve(trx, before, visit);
+    visit = withInternal(visit, { factsSeq: seq });
   }
+  // Naming a column makes the database rewrite its indexes, changed or not.
+  const columns = Object.fromEntries(changedColumns(rowOf(before), rowOf(visit, seq)));
   await trx.updateTable('visits').set(columns).where('id', '=', visit.id).execute();
   await trx
     .updateTable('visitDocuments')
