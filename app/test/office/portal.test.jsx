@@ -11,6 +11,7 @@ import { network } from '../support/network';
 import { serverForTests } from '../support/server';
 
 const server = serverForTests();
+const isVisitList = (address) => address.includes('/visits?') && !address.includes('since=');
 
 async function firmWithContact() {
   const firm = await createFirm(server);
@@ -83,7 +84,7 @@ test('a check-in that falls within the slow first load of the portal is shown', 
   let pollsAnswered = 0;
   const slow = network.holdAnswers((address) => {
     if (/since=.*limit=500/.test(address)) pollsAnswered += 1;
-    return address.includes('/visits?') && !address.includes('since=');
+    return isVisitList(address);
   });
 
   await openApp(server, contact);
@@ -91,6 +92,20 @@ test('a check-in that falls within the slow first load of the portal is shown', 
   await firm.checkIn(ana, visit);
   const before = pollsAnswered;
   await until(() => expect(pollsAnswered).toBeGreaterThan(before));
+  slow.release();
+  await see('In progress');
+});
+
+test('a check-in is shown although the reload that its poll asked for was cut', async () => {
+  const { firm, ana, contact } = await firmWithContact();
+  const visit = await firm.plan({ crew: ana });
+  await openApp(server, contact);
+  await see('Nobody is on site right now.');
+
+  await firm.checkIn(ana, visit);
+  const slow = network.holdAnswers(isVisitList);
+  await until(() => expect(slow.count()).toBeGreaterThan(0));
+  network.cutRequests();
   slow.release();
   await see('In progress');
 });

@@ -11,6 +11,12 @@ export const network = {
     setConnected(!on);
   },
 
+  /** Ends what is under way, in a gap too short for the phone to notice. */
+  cutRequests() {
+    wire.cut();
+    wire.up = true;
+  },
+
   /** Keeps back the answers to addresses that match, as a slow link does, until `release()`. */
   holdAnswers(matches) {
     const held = [];

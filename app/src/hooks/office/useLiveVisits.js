@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { MINUTE } from '@proof/domain/time/localTime';
 import { watchVisits } from '../../services/live/watchVisits';
-import { refreshQueries } from '../../services/workspace/queryClient';
+import { refreshQueries, retryFailedQueries } from '../../services/workspace/queryClient';
 import { useInFront } from '../useInFront';
 
 const POLL_MS = 10_000;
@@ -46,7 +46,11 @@ export function useLiveVisits(filters) {
       filters: JSON.parse(query),
       bookmark: bookmark.current,
       everyMs: idle ? IDLE_POLL_MS : POLL_MS,
-      onChange: () => refreshQueries(queryClient, { queryKey: ['visits'] }),
+      onAnswer(changed) {
+        if (changed) refreshQueries(queryClient, { queryKey: ['visits'] });
+        // A change is announced once, and the reload that it set off may have failed.
+        else retryFailedQueries(queryClient);
+      },
     });
   }, [inView, idle, query, queryClient]);
 

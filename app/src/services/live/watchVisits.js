@@ -11,14 +11,17 @@ async function catchUp(filters, bookmark) {
   return changed;
 }
 
-/** Asks what changed after `bookmark.since`, now and then every `everyMs`. Returns the function that stops it. */
-export function watchVisits({ filters, bookmark, everyMs, onChange }) {
+/**
+ * Asks what changed after `bookmark.since`, now and then every `everyMs`, and tells `onAnswer` whether anything did.
+ * Returns the function that stops it.
+ */
+export function watchVisits({ filters, bookmark, everyMs, onAnswer }) {
   let timer;
   let stopped = false;
 
   async function poll() {
     // A poll that fails leaves the bookmark where it was, so the next one makes up for it.
-    if (await catchUp(filters, bookmark).catch(() => false)) onChange();
+    await catchUp(filters, bookmark).then(onAnswer, () => {});
     if (!stopped) timer = setTimeout(poll, everyMs);
   }
 

@@ -36,3 +36,11 @@ export async function refreshQueries(queryClient, filters) {
     }),
   ]);
 }
+
+/** Tries again the queries on screen whose last load failed for a reason that may have passed. */
+export const retryFailedQueries = (queryClient) =>
+  queryClient.refetchQueries({
+    type: 'active',
+    fetchStatus: 'idle',
+    predicate: ({ state: { error } }) => Boolean(error) && !isOutOfScope(error),
+  });
