@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { atWork, receivedPhotos, shoot } from './support/cameraSteps.js';
 import { createFirm } from './support/firm.js';
 import { stageForTests } from './support/stage.js';
-import { control, fill, gone, press, screenshot, see } from './support/steps.js';
+import { chooseFile, control, fill, gone, press, screenshot, see } from './support/steps.js';
 
 const stage = stageForTests();
 
@@ -161,10 +161,7 @@ test('a client downloads a photo, and anyone can check it and the report without
   const page = await stage.open(t, { path: '/app/verify' });
   const bodies = [];
   page.on('request', (request) => request.postDataBuffer() && bodies.push(request.url()));
-  async function check(name, mimeType, buffer) {
-    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose a file')]);
-    await chooser.setFiles({ name, mimeType, buffer });
-  }
+  const check = (name, mimeType, buffer) => chooseFile(page, 'Choose a file', { name, mimeType, buffer });
 
   await check('after.jpg', 'image/jpeg', jpeg);
   await see(page, 'This is the very photo that the server received');

@@ -7,7 +7,7 @@ import { createBusyFirm } from './support/busyFirm.js';
 import { axeFaults, enlargeText, layoutFaults } from './support/inspect.js';
 import { screensOf } from './support/screensOf.js';
 import { stageForTests } from './support/stage.js';
-import { press, screenshot } from './support/steps.js';
+import { chooseFile, fill, press, screenshot, see } from './support/steps.js';
 
 const require = createRequire(import.meta.url);
 const stage = stageForTests();
@@ -39,11 +39,19 @@ const settled = (page) =>
     }
   });
 
+async function take(page, step, language) {
+  const named = (key) => namedBy(key, language);
+  if (typeof step === 'string') return press(page, named(step));
+  if (step.text) return fill(page, named(step.key), step.text);
+  await chooseFile(page, named(step.key), step.file);
+  return see(page, named(step.shows));
+}
+
 async function faultsOn(page, entry, { name, language }) {
-  const [path, ...keys] = [entry].flat();
+  const [path, ...steps] = [entry].flat();
   await page.setViewportSize({ width: 1280, height: HEIGHT });
   await page.goto(`/app/${path}`);
-  for (const key of keys) await press(page, namedBy(key, language));
+  for (const step of steps) await take(page, step, language);
   const faults = [];
   for (const view of [{ width: 1280 }, { width: 360 }, { width: 360, large: true }]) {
     await page.setViewportSize({ width: view.width, height: HEIGHT });
@@ -65,17 +73,19 @@ async function faultsOn(page, entry, { name, language }) {
 describe('every screen is accessible and fits, at 360 px, at 1280 px and with large text', { concurrency: 2 }, () => {
   let made;
   let turn;
-  for (const role of ['owner', 'manager', 'crew', 'client', 'visitor', 'newcomer', 'invited']) {
+  for (const role of ['owner', 'manager', 'crew', 'client', 'visitor', 'newcomer', 'invited', 'leaver']) {
     // A manager's screens are the owner's with less on them, so the longer language is enough.
     for (const language of role === 'manager' ? ['es'] : ['en', 'es']) {
       test(`${role}, ${language}`, { timeout: 1_200_000 }, async (t) => {
         const firm = await (made ??= createBusyFirm(stage.server));
+        const person = role === 'leaver' ? await firm.hire('Lee Leaver') : firm.people[role];
         // One person's second code replaces their first, so sign-ins take turns.
         const opening = Promise.resolve(turn).then(() =>
-          stage.open(t, { as: firm.people[role], language, position: northOf(firm.site, 600) }),
+          stage.open(t, { as: person, language, position: northOf(firm.site, 600) }),
         );
         turn = opening.catch(() => {});
         const page = await opening;
+        if (role === 'leaver') await firm.owner.patch(`/users/${person.id}`, { active: false });
         const faults = [];
         for (const [name, entry] of Object.entries(screensOf(firm)[role])) {
           faults.push(...(await faultsOn(page, entry, { name: `${role}-${name}-${language}`, language })));

@@ -5,7 +5,7 @@ import { northOf } from '../domain/test/support/northOf.js';
 import { readPdf } from '../server/test/support/readPdf.js';
 import { shootBeforeAndAfter } from './support/crewSteps.js';
 import { stageForTests } from './support/stage.js';
-import { choose, fill, goTo, gone, press, screenshot, see } from './support/steps.js';
+import { choose, chooseFile, fill, goTo, gone, press, screenshot, see } from './support/steps.js';
 
 const stage = stageForTests({ smtp: true });
 const LOGO = fileURLToPath(new URL('../app/assets/logo.png', import.meta.url));
@@ -16,13 +16,16 @@ async function setUpCompany(page) {
   await fill(page, 'Your name', 'Olivia Owner');
   await fill(page, 'Company name', 'Fresh & Clean');
   await press(page, 'Create company');
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Choose logo')]);
-  await chooser.setFiles(LOGO);
+  await chooseFile(page, 'Choose logo', LOGO);
   await see(page, 'Change logo');
   await press(page, 'Save and continue');
 
   await press(page, 'Add site');
   await fill(page, 'Site name', SITE.name);
+  // The position first, or the address's lookup would be filling these fields at the same time.
+  await fill(page, 'Latitude', String(SITE.lat));
+  await fill(page, 'Longitude', String(SITE.lng));
+  await fill(page, 'Address', '12 Elm Road');
   await press(page, 'New client');
   await fill(page, 'Client name', 'Plaza Group');
   await fill(page, 'Report email 1', RECIPIENTS[0]);
@@ -30,9 +33,6 @@ async function setUpCompany(page) {
   await fill(page, 'Report email 2', RECIPIENTS[1]);
   await press(page, 'Add client');
   await gone(page, 'Add client');
-  await fill(page, 'Address', '12 Elm Road');
-  await fill(page, 'Latitude', String(SITE.lat));
-  await fill(page, 'Longitude', String(SITE.lng));
   await press(page, 'Save');
   await see(page, '12 Elm Road');
 

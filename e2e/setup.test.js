@@ -4,16 +4,11 @@ import { fileURLToPath } from 'node:url';
 import { freshEmail, signIn } from '../server/test/support/people.js';
 import { createFirm } from './support/firm.js';
 import { stageForTests } from './support/stage.js';
-import { choose, fill, goTo, gone, press, see } from './support/steps.js';
+import { choose, chooseFile, fill, gone, goTo, press, see } from './support/steps.js';
 
 const stage = stageForTests();
 const LOGO = fileURLToPath(new URL('../app/assets/logo.png', import.meta.url));
 const itemsOf = async (person, path) => (await person.get(path)).items;
-
-async function chooseFile(page, button, file) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, button)]);
-  await chooser.setFiles(file);
-}
 
 test('acceptance 1: a new company has no sample data, and its owner is led to the first site', async (t) => {
   const email = freshEmail('owner');

@@ -20,7 +20,7 @@ export async function createBusyFirm(server) {
   });
   const plan = (hours, fields) => firm.plan({ teamIds: [team.id], at: inHours(hours), ...fields });
 
-  await firm.complete(crew, await plan(-72), { at: inHours(-72), minutes: 50, photos: 9, uploaded: 4 });
+  const waiting = await firm.complete(crew, await plan(-72), { at: inHours(-72), minutes: 50, photos: 9, uploaded: 4 });
   const missed = await plan(-48);
   const done = await firm.complete(crew, await plan(-3, { site: hospital }), {
     ...{ at: inHours(-3), minutes: 95, photos: 4, note: 'The mop bucket is cracked' },
@@ -30,6 +30,7 @@ export async function createBusyFirm(server) {
   await firm.uploadPhoto(crew, started, { phase: 'before' });
   const running = await crew.get(`/visits/${started.id}`);
   const upcoming = await plan(1, { site: hospital });
+  const distant = await firm.plan({ crew: owner, at: inHours(72) });
   const held = await plan(0, { site: hospital });
   await owner.put(`/visits/${held.id}`, { state: 'cancelled' });
   await firm.checkIn(colleague, held);
@@ -56,6 +57,7 @@ export async function createBusyFirm(server) {
     people: { owner, manager, crew, client: contact, newcomer, invited },
     team,
     schedule,
-    visits: { done, running, upcoming, held, missed },
+    reportPdf: await owner.get(`/visits/${done.id}/report`),
+    visits: { done, running, upcoming, held, missed, waiting, distant },
   };
 }

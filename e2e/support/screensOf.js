@@ -1,6 +1,14 @@
+const SHEET = `Site;Address;Customer;Lat;Lon;Team
+Café Sol;1 Calle Mayor;Ñandú Holdings;40,41;-3,70;Weekends
+Depot;2 Calle Mayor;Ñandú Holdings;140;3;
+Yard;3 Calle Mayor;;40;3;
+`;
+const fileOf = (name, mimeType, content) => ({ name, mimeType, buffer: Buffer.from(content) });
+
 /**
  * What each person can be shown, by a name for its screenshot. An entry is an address under /app, or a list:
- * an address, then the translation keys of the controls to press there.
+ * an address, then steps. A step is the translation key of a control to press, `{key, text}` to type, or
+ * `{key, file, shows}` to choose a file.
  */
 export function screensOf({
   site,
@@ -9,8 +17,13 @@ export function screensOf({
   team,
   schedule,
   people,
-  visits: { done, running, upcoming, held, missed },
+  reportPdf,
+  visits: { done, running, upcoming, held, missed, waiting, distant },
 }) {
+  const verify = (content, shows) => [
+    'verify',
+    { key: 'photos.verify.choose', file: fileOf('report.pdf', 'application/pdf', content), shows },
+  ];
   const everyone = {
     history: 'history',
     visit: `visits/${done.id}`,
@@ -41,13 +54,20 @@ export function screensOf({
     teams: 'teams',
   };
   return {
-    visitor: { signIn: '', signInErrors: ['', 'auth.email.send'], verify: 'verify' },
+    visitor: {
+      signIn: '',
+      signInErrors: ['', 'auth.email.send'],
+      verify: 'verify',
+      verified: verify(reportPdf, 'photos.verify.match.report'),
+      unverified: verify('Edited', 'photos.verify.unknown'),
+    },
     newcomer: {
       join: '',
       joinErrors: ['', 'auth.join.create.submit'],
       deleteAccount: ['', 'setup.account.delete'],
     },
     invited: { join: '' },
+    leaver: { deactivated: '' },
     client: { ...everyone, portal: 'portal', portalSite: `portal/sites/${site.id}` },
     crew: {
       ...staff,
@@ -75,6 +95,7 @@ export function screensOf({
       day: 'schedule?view=day',
       visitMissed: `visits/${missed.id}`,
       checkIn: [`work/${upcoming.id}`, 'field.checkIn.action'],
+      early: [`work/${distant.id}`, 'field.checkIn.action'],
       select: ['schedule', 'office.select.start', 'office.select.day'],
       dates: ['history', 'office.period.title'],
       siteFilter: ['history', 'office.fields.site'],
@@ -95,6 +116,22 @@ export function screensOf({
       colour: ['company', 'setup.company.pickColour'],
       timeZone: ['company', 'setup.timeZone'],
       deleteAccount: ['account', 'setup.account.delete'],
+      importPreview: [
+        'sites/import',
+        { key: 'setup.import.choose', file: fileOf('sites.csv', 'text/csv', SHEET), shows: 'setup.import.preview' },
+      ],
+      cancel: [`visits/${upcoming.id}`, 'office.change.cancel.action_one'],
+      dismiss: [`visits/${held.id}`, 'office.held.dismiss.action'],
+      resend: [everyone.visit, 'office.report.resend.action'],
+      sendWithGap: [`visits/${waiting.id}`, 'office.report.withGap.action'],
+      endSchedule: [manager.scheduleEditor, 'office.schedule.end.action'],
+      deleteSite: [manager.siteEditor, 'setup.sites.delete'],
+      deleteClient: [`clients/edit/${client.id}`, 'setup.clients.delete'],
+      deleteTeam: [`teams/edit/${team.id}`, 'setup.teams.delete'],
+      deleteChecklist: [`checklists/edit/${template.id}`, 'setup.templates.delete'],
+      deactivate: [`crew/${people.crew.id}`, 'setup.crew.deactivate'],
+      revoke: ['crew', 'setup.invites.revoke'],
+      discardChanges: [manager.siteEditor, { key: 'setup.sites.name', text: 'Renamed' }, 'common.back'],
     },
   };
 }

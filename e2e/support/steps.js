@@ -23,7 +23,22 @@ export const fill = (page, label, value) =>
     .last()
     .fill(value);
 
-export const see = (page, words) => text(page, words).first().waitFor();
+export async function chooseFile(page, button, file) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, button)]);
+  await chooser.setFiles(file);
+}
+
+async function failWithScreen(page, cause) {
+  const typed = await shown(page.locator('input, textarea')).evaluateAll((inputs) => inputs.map(({ value }) => value));
+  const onScreen = (await page.locator('body').innerText()).replace(/\n+/g, ' | ');
+  throw new Error(`${cause.message}\nOn screen: ${onScreen}\nTyped: ${typed.join(' | ')}`, { cause });
+}
+
+export const see = (page, words) =>
+  text(page, words)
+    .first()
+    .waitFor()
+    .catch((error) => failWithScreen(page, error));
 
 export const gone = (page, words) => text(page, words).first().waitFor({ state: 'detached' });
 
