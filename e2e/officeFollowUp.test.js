@@ -8,7 +8,7 @@ import { eventually } from '../server/test/support/eventually.js';
 import { createFirm } from './support/firm.js';
 import { axeFaults } from './support/inspect.js';
 import { stageForTests } from './support/stage.js';
-import { choose, fill, goTo, gone, press, screenshot, see } from './support/steps.js';
+import { choose, chooseFile, fill, goTo, gone, press, screenshot, see } from './support/steps.js';
 
 const stage = stageForTests();
 const inDays = (days) => addDaysToDate(new Date().toISOString().slice(0, 10), days);
@@ -101,8 +101,7 @@ test('the portal wears the logo, and a pale brand colour is darkened until it ca
     <text x="200" y="130" font-size="90" font-weight="bold">Bright</text></svg>`;
   const buffer = await sharp(Buffer.from(wordmark)).png().toBuffer();
   const office = await stage.open(t, { as: firm.owner, path: '/app/company' });
-  const [chooser] = await Promise.all([office.waitForEvent('filechooser'), press(office, 'Choose logo')]);
-  await chooser.setFiles({ name: 'logo.png', mimeType: 'image/png', buffer });
+  await chooseFile(office, 'Choose logo', { name: 'logo.png', mimeType: 'image/png', buffer });
   await see(office, 'Change logo');
   await fill(office, 'Brand colour', '#F5B700');
   await press(office, 'Save');

@@ -1,3 +1,4 @@
+import { fireEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { DAY } from '@proof/domain/time/localTime';
 import { northOf } from '../../../domain/test/support/northOf.js';
@@ -12,11 +13,11 @@ import { checkIn, shoot, tickAndCheckOut } from '../support/crewSteps.js';
 
 const server = serverForTests();
 
-async function startShift({ metresAway = 40, planned = true } = {}) {
+async function startShift({ metresAway = 40, planned = true, plan } = {}) {
   const firm = await createFirm(server);
   const crew = await firm.hire('Casey Crew');
   await firm.addSite({ name: 'Depot', address: '4 Oak Lane', lat: firm.site.lat + 0.02 });
-  if (planned) await firm.plan({ crew });
+  if (planned) await firm.plan({ crew, ...plan });
   fakeLocation.moveTo(northOf(firm.site, metresAway));
   await openApp(server, crew);
   await see(planned ? 'North Plaza' : 'No visits today');
@@ -103,6 +104,24 @@ test('Quick Check-In offers the site underfoot, then its scheduled visit, before
   await press('Check in');
   await stored({ adHoc: false, state: 'in_progress' });
   expect((await firm.owner.get('/visits')).items).toHaveLength(1);
+});
+
+test('a visit with a before and an after photo takes 8 taps from Today to checked out, and no typing', async () => {
+  const { stored } = await startShift({ plan: { templateId: null } });
+  const gestures = ['press', 'changeText'].map((kind) => jest.spyOn(fireEvent, kind));
+  await checkIn();
+  await press('Take before photos');
+  await press('Take photo');
+  await see('1 of 60');
+  await press('After');
+  await press('Take photo');
+  await see('2 of 60');
+  await press('Done');
+  await press('Check out');
+  await see('Checked out');
+
+  expect(gestures.map(({ mock }) => mock.calls.length)).toEqual([8, 0]);
+  await stored({ state: 'completed' });
 });
 
 test('a denied location blocks the check-in and offers Settings', async () => {

@@ -245,3 +245,21 @@ test('a photo shot from a task is linked to it, and discarding the photo unticks
   await expectTask({ done: false, photoIds: [] });
   await until(async () => expect((await current()).photos).toMatchObject([{ hidden: true, caption: 'Bin store' }]));
 });
+
+test('a before photo is laid over the viewfinder, and the gallery pairs it with the after that matched it', async () => {
+  const { received, here } = await atWork();
+  fakeLocation.moveTo(here);
+  await press('Take before photos');
+  await shoot(1);
+  await shoot(2);
+  await press('After');
+  await press('Match');
+  await press('Match before photo 2');
+  await until(() => expect(screen.getByTestId('framing-guide')).toHaveStyle({ opacity: 0.4 }));
+  await shoot(3);
+  await press('Done');
+
+  await see(/^Before and after/);
+  const [, second, after] = await received(3);
+  expect(after).toMatchObject({ phase: 'after', pairedWith: second.id });
+});
